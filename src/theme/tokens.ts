@@ -12,6 +12,8 @@ export const sizes = {
   outline: 2,
 } as const;
 
+export const DISABLED_OPACITY = 0.45;
+
 export const ANIMATION_DURATION_MS = 200;
 
 /** Returns the `hitSlop` that extends a control of `size` points to the minimum touch target. */

@@ -21,6 +21,8 @@ export type Typography = Record<TextVariant, TextStyle>;
 
 type FontWeight = 'Regular' | 'SemiBold' | 'Bold';
 
+export const MAX_FONT_SCALE = 2;
+
 /** The font scale limit for text in a control of fixed size, such as a tab or a badge. */
 export const FIXED_SIZE_MAX_FONT_SCALE = 1.15;
 
@@ -52,7 +54,7 @@ export function createTypography(language: Language): Typography {
   return {
     display: createStyle(40, 48, 'Bold', -1),
     title: createStyle(26, 32, 'Bold', -0.4),
-    figure: createStyle(21, 26, 'SemiBold'),
+    figure: createStyle(21, 26, 'Bold'),
     heading: createStyle(18, 24, 'SemiBold'),
     button: createStyle(17, 22, 'SemiBold'),
     input: createStyle(16, 22, 'Regular'),

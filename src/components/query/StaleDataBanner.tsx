@@ -1,0 +1,67 @@
+import type { TFunction } from 'i18next';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Banner } from '../feedback/Banner';
+import { ERROR_ICONS } from './ErrorState';
+import { getErrorKind, type QueryResult } from './queryResult';
+
+const MINUTE_MS = 60_000;
+const AGE_UNITS = [
+  { name: 'days', durationMs: 24 * 60 * MINUTE_MS },
+  { name: 'hours', durationMs: 60 * MINUTE_MS },
+  { name: 'minutes', durationMs: MINUTE_MS },
+] as const;
+
+interface StaleDataBannerProps {
+  query: QueryResult<unknown>;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shows the age of cached data whose refetch failed. Renders nothing in any other state. */
+export function StaleDataBanner({
+  query,
+  style,
+}: StaleDataBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const [currentTime, setCurrentTime] = useState(Date.now);
+
+  useEffect(() => {
+    const intervalId = setInterval(() => setCurrentTime(Date.now()), MINUTE_MS);
+    return () => clearInterval(intervalId);
+  }, []);
+
+  if (query.data === undefined || !query.error) {
+    return null;
+  }
+  const errorKind = getErrorKind(query.error);
+  const age =
+    query.fulfilledTimeStamp === undefined
+      ? t('common.age.unknown')
+      : formatAge(currentTime - query.fulfilledTimeStamp, t);
+
+  return (
+    <Banner
+      tone="warning"
+      icon={ERROR_ICONS[errorKind]}
+      message={t(`common.loadError.${errorKind}.notice`, { age })}
+      action={{
+        label: t('common.retry'),
+        onPress: query.refetch,
+        isBusy: query.isFetching,
+      }}
+      style={style}
+    />
+  );
+}
+
+function formatAge(ageMs: number, t: TFunction): string {
+  const unit = AGE_UNITS.find(({ durationMs }) => ageMs >= durationMs);
+
+  return unit
+    ? t(`common.age.${unit.name}`, {
+        count: Math.floor(ageMs / unit.durationMs),
+      })
+    : t('common.age.justNow');
+}
