@@ -1,0 +1,17 @@
+from django.urls import URLPattern, URLResolver, include, path, re_path
+
+from crewmark.common.error_handlers import handle_unknown_route
+from crewmark.common.health import HealthView
+
+api_patterns: list[URLPattern | URLResolver] = [
+    path("", include("crewmark.attendance.urls")),
+    path("", include("crewmark.profiles.urls")),
+    path("", include("crewmark.accounts.urls")),
+    path("", include("crewmark.audit.urls")),
+    path("health", HealthView.as_view()),
+    re_path("", handle_unknown_route),
+]
+
+urlpatterns = [path("api/v1/", include(api_patterns))]
+
+handler500 = "crewmark.common.error_handlers.handle_server_error"
