@@ -1,0 +1,19 @@
+from datetime import datetime, time
+
+from crewmark.attendance.rules.clock import DAY, build_instant
+from crewmark.attendance.rules.schedule import DaySchedule
+
+
+def resolve_correction_times(
+    schedule: DaySchedule, in_time: time, out_time: time
+) -> tuple[datetime, datetime]:
+    """Return the instants of a correction. `out_time` is its first occurrence after `in_time`."""
+    in_at = schedule.resolve_clock_time(in_time)
+    in_date = in_at.astimezone(schedule.zone).date()
+    # fold=1 is the second occurrence of a time that the end of DST repeats.
+    occurrences = (
+        build_instant(local_date, out_time.replace(fold=fold), schedule.zone)
+        for local_date in (in_date, in_date + DAY, in_date + 2 * DAY)
+        for fold in (0, 1)
+    )
+    return in_at, next(instant for instant in occurrences if instant > in_at)

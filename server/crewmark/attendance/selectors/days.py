@@ -1,0 +1,54 @@
+from dataclasses import dataclass
+from datetime import date
+
+from django.utils import timezone
+
+from crewmark.accounts.models import User
+from crewmark.attendance.models import DaySummary
+from crewmark.attendance.rules.clock import list_dates
+from crewmark.attendance.rules.day import Day, is_absence_due
+from crewmark.attendance.rules.pairs import Pair
+from crewmark.attendance.rules.work_date import get_candidate_date_range, get_current_date
+from crewmark.attendance.selectors.calendar import WorkCalendar
+
+
+@dataclass(frozen=True)
+class Today:
+    summary: DaySummary
+    # The user's latest pair, if it lies on a recent earlier date and was never closed.
+    earlier_missed_out: Pair | None
+
+
+def list_day_summaries(*, user: User, start_date: date, end_date: date) -> list[DaySummary]:
+    """Return a summary for every date in the range, unsaved for those not recorded."""
+    calendar = WorkCalendar(user, start_date, end_date, timezone.now())
+    return [_get_summary(calendar, work_date) for work_date in list_dates(start_date, end_date)]
+
+
+def get_today(user: User) -> Today:
+    now = timezone.now()
+    zone = user.company.zone
+    calendar = WorkCalendar(user, *get_candidate_date_range(now, zone), now)
+    worked_dates = [work_date for work_date, summary in calendar.summaries.items() if summary.pairs]
+    latest_pair = calendar.summaries[max(worked_dates)].day.pairs[-1] if worked_dates else None
+    if latest_pair and latest_pair.is_open_at(now):
+        return Today(calendar.summaries[latest_pair.work_date], earlier_missed_out=None)
+
+    today = get_current_date(now, zone, calendar.get_schedule)
+    is_missed_out = latest_pair and latest_pair.out_at is None and latest_pair.work_date < today
+    return Today(_get_summary(calendar, today), latest_pair if is_missed_out else None)
+
+
+def _get_summary(calendar: WorkCalendar, work_date: date) -> DaySummary:
+    if work_date in calendar.summaries:
+        return calendar.summaries[work_date]
+    schedule = calendar.get_schedule(work_date)
+    day = Day(
+        schedule=schedule,
+        holiday_name=calendar.holiday_names.get(work_date),
+        # The flag has no effect until the absence is due, and reading it costs a query.
+        is_attendance_expected=(
+            is_absence_due(schedule, calendar.now) and calendar.is_attendance_expected(work_date)
+        ),
+    )
+    return DaySummary.from_day(user=calendar.user, day=day, now=calendar.now)

@@ -1,0 +1,53 @@
+import pytest
+
+from tests.factories import CompanyFactory, ProjectFactory, SiteFactory, UserFactory
+from tests.support import MONDAY, build_local_time
+
+
+@pytest.fixture(autouse=True)
+def media_root(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "media"
+    return settings.MEDIA_ROOT
+
+
+@pytest.fixture
+def set_clock(time_machine):
+    """Freeze the clock at 08:00 on MONDAY, and return a function that moves it."""
+
+    def move_clock(clock_time, local_date=MONDAY):
+        time_machine.move_to(build_local_time(clock_time, local_date), tick=False)
+
+    move_clock("08:00")
+    return move_clock
+
+
+@pytest.fixture
+def company(db, set_clock):
+    return CompanyFactory()
+
+
+@pytest.fixture
+def site(company):
+    return SiteFactory(company=company)
+
+
+@pytest.fixture
+def project(company, site):
+    return ProjectFactory(company=company, sites=[site])
+
+
+@pytest.fixture
+def manager(company, project):
+    return UserFactory(company=company, project=project, role__is_supervisor=True)
+
+
+@pytest.fixture
+def supervisor(company, project, manager):
+    return UserFactory(
+        company=company, project=project, role__is_supervisor=True, supervisor=manager
+    )
+
+
+@pytest.fixture
+def employee(company, project, supervisor):
+    return UserFactory(company=company, project=project, supervisor=supervisor)
