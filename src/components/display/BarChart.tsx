@@ -37,6 +37,8 @@ export function BarChart({
   const { tones } = useTheme();
   const maxValue = Math.max(fullValue, ...bars.map(bar => bar.value));
   const labelInterval = Math.ceil(bars.length / MAX_LABEL_COUNT);
+  // Labelling the middle bar of each interval keeps the labels inside the chart.
+  const labelOffset = Math.floor(labelInterval / 2);
   const getBarHeight = (value: number): number =>
     value > 0 ? Math.max(MIN_BAR_HEIGHT, (value / maxValue) * height) : 0;
 
@@ -60,7 +62,7 @@ export function BarChart({
               ]}
             />
           </View>
-          {index % labelInterval === 0 && (
+          {index % labelInterval === labelOffset && (
             <View style={styles.label}>
               <Text
                 variant="small"

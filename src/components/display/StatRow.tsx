@@ -25,7 +25,17 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
     <View style={styles.row}>
       {stats.map((stat, index) => (
         <Fragment key={stat.label}>
-          {index > 0 && <Divider orientation="vertical" />}
+          {index > 0 && (
+            <View
+              style={[
+                styles.divider,
+                (stat.isSelected || stats[index - 1]?.isSelected) &&
+                  styles.hidden,
+              ]}
+            >
+              <Divider orientation="vertical" />
+            </View>
+          )}
           <StatCell {...stat} />
         </Fragment>
       ))}
@@ -86,6 +96,8 @@ function StatCell({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -HIGHLIGHT_OUTSET },
+  divider: { flexDirection: 'row' },
+  hidden: { opacity: 0 },
   cell: {
     flex: 1,
     marginVertical: -HIGHLIGHT_OUTSET,

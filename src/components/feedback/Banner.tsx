@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Tone } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
@@ -27,11 +28,12 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { tones } = useTheme();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
 
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isAlert ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: tones[tone].tint }, style]}
     >
       <Icon icon={icon} size={18} color={tone} />

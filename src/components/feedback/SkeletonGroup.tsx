@@ -11,7 +11,7 @@ import Animated, {
 
 import { spacing } from '../../theme/tokens';
 
-const PULSE_OPACITY = 0.55;
+const PULSE_OPACITY = 0.65;
 const PULSE_DURATION_MS = 800;
 
 export function SkeletonGroup({

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEntranceProgress } from '../../hooks/useEntranceProgress';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import type { Tone } from '../../theme/palettes';
@@ -26,6 +27,7 @@ export interface ToastProps {
 export function Toast({ message, tone }: ToastProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
+  useAnnouncement(message);
   const insets = useSafeAreaInsets();
   const progress = useEntranceProgress();
   const slideStyle = useAnimatedStyle(() => ({

@@ -7,7 +7,6 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import type { Tone } from '../../theme/palettes';
 import { Toast, type ToastProps } from './Toast';
@@ -38,7 +37,6 @@ export function ToastProvider({
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/tokens';
 import { IconCaption } from '../display/IconCaption';
 import { Text } from '../display/Text';
@@ -20,6 +21,8 @@ export function Field({
   hint,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
+
   return (
     <View style={styles.field}>
       <Text variant="captionStrong" color="muted" style={styles.inset}>
@@ -27,7 +30,7 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <View accessible role="alert" aria-live="polite" style={styles.inset}>
+        <View accessible role="alert" style={styles.inset}>
           <IconCaption icon={CircleAlert} tone="danger">
             {error}
           </IconCaption>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radii } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 
 export interface StepBarProps {
   /** The current step, from 1 to `stepCount`. */
@@ -36,7 +36,7 @@ export function StepBar({ stepNumber, stepCount }: StepBarProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bar: { flexDirection: 'row', gap: 6, marginBottom: 4 },
+  bar: { flexDirection: 'row', gap: 6, marginBottom: spacing.xs },
   segment: {
     flex: 1,
     height: 4,

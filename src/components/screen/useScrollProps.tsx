@@ -37,9 +37,11 @@ export function useScrollProps({
 
   async function refreshContent(): Promise<void> {
     setIsRefreshing(true);
-    // The screen reports a failed refresh through its query's error state.
-    await Promise.allSettled([onRefresh?.()]);
-    setIsRefreshing(false);
+    try {
+      await onRefresh?.();
+    } finally {
+      setIsRefreshing(false);
+    }
   }
 
   return {

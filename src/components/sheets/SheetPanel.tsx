@@ -85,7 +85,7 @@ export function SheetPanel({
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, overflow: 'hidden' },
   backdrop: { backgroundColor: colors.backdrop },
-  dismissArea: { flexGrow: 1 },
+  dismissArea: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
