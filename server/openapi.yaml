@@ -160,6 +160,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/v1/faces/{userId}:
+    delete:
+      operationId: deleteFaceEnrolment
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - faces
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/faces/{userId}/enrol:
+    post:
+      operationId: enrolFace
+      description: |-
+        Enrol a face, replacing any earlier enrolment.
+
+        A 422's `code` is `front_`, `left_` or `right_`, followed by `face_not_detected`,
+        `face_mismatch` or `duplicate_photo`.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - faces
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/FaceCapturesRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FaceEnrolment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/v1/health:
     get:
       operationId: checkHealth
@@ -441,6 +502,69 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/v1/team/direct-reports:
+    get:
+      operationId: listDirectReports
+      tags:
+      - team
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DirectReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/team/members/{userId}/days:
+    get:
+      operationId: listMemberDays
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DaySummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
     AccessToken:
@@ -646,6 +770,132 @@ components:
       - endsAt
       - graceMinutes
       - startsAt
+    DirectReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        companyId:
+          type: string
+          format: uuid
+        username:
+          type: string
+        roleId:
+          type: string
+          format: uuid
+        departmentId:
+          type: string
+          format: uuid
+          nullable: true
+        departmentName:
+          type: string
+          nullable: true
+        designationId:
+          type: string
+          format: uuid
+          nullable: true
+        designationName:
+          type: string
+          nullable: true
+        supervisorId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          $ref: '#/components/schemas/UserStatus'
+        hasDevice:
+          type: boolean
+        role:
+          $ref: '#/components/schemas/Role'
+        policy:
+          $ref: '#/components/schemas/PunchPolicy'
+        assignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
+        faceEnrolledAt:
+          type: string
+          format: date-time
+          nullable: true
+        latestPair:
+          allOf:
+          - $ref: '#/components/schemas/Pair'
+          nullable: true
+          description: From the last 7 days.
+      required:
+      - assignments
+      - companyId
+      - departmentId
+      - departmentName
+      - designationId
+      - designationName
+      - displayName
+      - faceEnrolledAt
+      - hasDevice
+      - id
+      - latestPair
+      - policy
+      - role
+      - roleId
+      - status
+      - supervisorId
+      - username
+    FaceCapturesRequest:
+      type: object
+      properties:
+        front:
+          type: string
+          format: binary
+        left:
+          type: string
+          format: binary
+        right:
+          type: string
+          format: binary
+        consentAt:
+          type: string
+          format: date-time
+        consentVersion:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - consentAt
+      - consentVersion
+      - front
+      - left
+      - right
+    FaceEnrolment:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        enrolledBy:
+          type: string
+          format: uuid
+        consentAt:
+          type: string
+          format: date-time
+        consentVersion:
+          type: string
+        templateRef:
+          type: string
+          format: uuid
+          description: Identifies the template, which never leaves the server.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - consentAt
+      - consentVersion
+      - createdAt
+      - enrolledBy
+      - templateRef
+      - userId
     Holiday:
       type: object
       properties:

@@ -8,6 +8,8 @@ api_patterns: list[URLPattern | URLResolver] = [
     path("", include("crewmark.profiles.urls")),
     path("", include("crewmark.accounts.urls")),
     path("", include("crewmark.audit.urls")),
+    path("", include("crewmark.faces.urls")),
+    path("", include("crewmark.reports.team.urls")),
     path("health", HealthView.as_view()),
     re_path("", handle_unknown_route),
 ]

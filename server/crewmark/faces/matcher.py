@@ -18,6 +18,8 @@ MODEL_DIGESTS = {
     DETECTOR_FILE_NAME: "49f000ec501fef24739071fc7e68267d32209045b6822c0c72dce1da25726f10",
     RECOGNIZER_FILE_NAME: "fb143eea07838aa532d1c95df5f69899974ea0140e1fba05e94204be13ed74ee",
 }
+# Stored with each template.
+MODEL_NAME = RECOGNIZER_FILE_NAME
 MAX_INPUT_SIDE_PX = 320
 # The detector raises an error on a narrower image, which could not hold a face anyway.
 MIN_INPUT_SIDE_PX = 33
@@ -27,8 +29,6 @@ Embedding = NDArray[np.float32]
 
 
 class FaceMatcher:
-    model_name = RECOGNIZER_FILE_NAME
-
     def __init__(self, model_directory: Path) -> None:
         cv2.setNumThreads(1)
         self._detector = cv2.FaceDetectorYN.create(
@@ -57,12 +57,20 @@ class FaceMatcher:
                 return None
             largest_face = max(faces, key=lambda face: face[2] * face[3])
             features = self._recognizer.feature(self._recognizer.alignCrop(pixels, largest_face))
-        return np.asarray(features[0] / np.linalg.norm(features[0]), dtype=np.float32)
+        return normalize_vector(features[0])
 
 
 @cache
 def get_face_matcher() -> FaceMatcher:
     return FaceMatcher(Path(settings.FACE_MODEL_DIRECTORY))
+
+
+def normalize_vector(vector: Embedding) -> Embedding:
+    return np.asarray(vector / np.linalg.norm(vector), dtype=np.float32)
+
+
+def compute_distance(first: Embedding, second: Embedding) -> float:
+    return float(np.linalg.norm(first - second))
 
 
 def _verify_model_file(path: Path) -> str:

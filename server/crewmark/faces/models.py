@@ -4,6 +4,8 @@ from django.utils import timezone
 from crewmark.accounts.models import User
 from crewmark.common.models import BaseModel
 
+MAX_CONSENT_VERSION_LENGTH = 40
+
 
 class FaceEnrolment(BaseModel):
     """A user's face template. Enrolling again replaces the row, so a row never changes."""
@@ -11,7 +13,7 @@ class FaceEnrolment(BaseModel):
     user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="face_enrolment")
     enrolled_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
     consent_at = models.DateTimeField()
-    consent_version = models.CharField(max_length=40)
+    consent_version = models.CharField(max_length=MAX_CONSENT_VERSION_LENGTH)
     model_name = models.CharField(max_length=100)
     encrypted_template = models.BinaryField()
     created_at = models.DateTimeField(default=timezone.now)

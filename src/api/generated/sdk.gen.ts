@@ -2,8 +2,8 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CheckHealthData, CheckHealthErrors, CheckHealthResponses, CreatePunchData, CreatePunchErrors, CreatePunchResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetPunchData, GetPunchErrors, GetPunchPhotoData, GetPunchPhotoErrors, GetPunchPhotoResponses, GetPunchResponses, GetTodayData, GetTodayErrors, GetTodayResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListOwnAssignmentsData, ListOwnAssignmentsErrors, ListOwnAssignmentsResponses, ListOwnDaysData, ListOwnDaysErrors, ListOwnDaysResponses, ListPunchesData, ListPunchesErrors, ListPunchesResponses, RefreshAccessTokenData, RefreshAccessTokenErrors, RefreshAccessTokenResponses, ResolveCompanyData, ResolveCompanyErrors, ResolveCompanyResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, UpdatePreferencesData, UpdatePreferencesErrors, UpdatePreferencesResponses } from './types.gen';
-import { zChangePasswordResponse, zCheckHealthResponse, zCreatePunchResponse, zGetProfileResponse, zGetPunchPhotoResponse, zGetPunchResponse, zGetTodayResponse, zListAuditEntriesResponse, zListOwnAssignmentsResponse, zListOwnDaysResponse, zListPunchesResponse, zRefreshAccessTokenResponse, zResolveCompanyResponse, zSignInResponse, zSignOutResponse, zUpdatePreferencesResponse } from './zod.gen';
+import type { ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CheckHealthData, CheckHealthErrors, CheckHealthResponses, CreatePunchData, CreatePunchErrors, CreatePunchResponses, DeleteFaceEnrolmentData, DeleteFaceEnrolmentErrors, DeleteFaceEnrolmentResponses, EnrolFaceData, EnrolFaceErrors, EnrolFaceResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetPunchData, GetPunchErrors, GetPunchPhotoData, GetPunchPhotoErrors, GetPunchPhotoResponses, GetPunchResponses, GetTodayData, GetTodayErrors, GetTodayResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListDirectReportsData, ListDirectReportsErrors, ListDirectReportsResponses, ListMemberDaysData, ListMemberDaysErrors, ListMemberDaysResponses, ListOwnAssignmentsData, ListOwnAssignmentsErrors, ListOwnAssignmentsResponses, ListOwnDaysData, ListOwnDaysErrors, ListOwnDaysResponses, ListPunchesData, ListPunchesErrors, ListPunchesResponses, RefreshAccessTokenData, RefreshAccessTokenErrors, RefreshAccessTokenResponses, ResolveCompanyData, ResolveCompanyErrors, ResolveCompanyResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, UpdatePreferencesData, UpdatePreferencesErrors, UpdatePreferencesResponses } from './types.gen';
+import { zChangePasswordResponse, zCheckHealthResponse, zCreatePunchResponse, zDeleteFaceEnrolmentResponse, zEnrolFaceResponse, zGetProfileResponse, zGetPunchPhotoResponse, zGetPunchResponse, zGetTodayResponse, zListAuditEntriesResponse, zListDirectReportsResponse, zListMemberDaysResponse, zListOwnAssignmentsResponse, zListOwnDaysResponse, zListPunchesResponse, zRefreshAccessTokenResponse, zResolveCompanyResponse, zSignInResponse, zSignOutResponse, zUpdatePreferencesResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -78,6 +78,32 @@ export const resolveCompany = <ThrowOnError extends boolean = true>(options: Opt
     ...options,
     headers: {
         'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const deleteFaceEnrolment = <ThrowOnError extends boolean = true>(options: Options<DeleteFaceEnrolmentData, ThrowOnError>) => (options.client ?? client).delete<DeleteFaceEnrolmentResponses, DeleteFaceEnrolmentErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteFaceEnrolmentResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/faces/{userId}',
+    ...options
+});
+
+/**
+ * Enrol a face, replacing any earlier enrolment.
+ *
+ * A 422's `code` is `front_`, `left_` or `right_`, followed by `face_not_detected`,
+ * `face_mismatch` or `duplicate_photo`.
+ */
+export const enrolFace = <ThrowOnError extends boolean = true>(options: Options<EnrolFaceData, ThrowOnError>) => (options.client ?? client).post<EnrolFaceResponses, EnrolFaceErrors, ThrowOnError>({
+    ...formDataBodySerializer,
+    responseType: 'json',
+    responseValidator: async (data) => await zEnrolFaceResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/faces/{userId}/enrol',
+    ...options,
+    headers: {
+        'Content-Type': null,
         ...options.headers
     }
 });
@@ -169,5 +195,21 @@ export const getPunchPhoto = <ThrowOnError extends boolean = true>(options: Opti
     responseValidator: async (data) => await zGetPunchPhotoResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/api/v1/punches/{punchId}/photo',
+    ...options
+});
+
+export const listDirectReports = <ThrowOnError extends boolean = true>(options?: Options<ListDirectReportsData, ThrowOnError>) => (options?.client ?? client).get<ListDirectReportsResponses, ListDirectReportsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListDirectReportsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/team/direct-reports',
+    ...options
+});
+
+export const listMemberDays = <ThrowOnError extends boolean = true>(options: Options<ListMemberDaysData, ThrowOnError>) => (options.client ?? client).get<ListMemberDaysResponses, ListMemberDaysErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListMemberDaysResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/team/members/{userId}/days',
     ...options
 });

@@ -74,6 +74,49 @@ export type DayWindow = {
     graceMinutes: number;
 };
 
+export type DirectReport = {
+    id: string;
+    displayName: string;
+    companyId: string;
+    username: string;
+    roleId: string;
+    departmentId: string | null;
+    departmentName: string | null;
+    designationId: string | null;
+    designationName: string | null;
+    supervisorId: string | null;
+    status: UserStatus;
+    hasDevice: boolean;
+    role: Role;
+    policy: PunchPolicy;
+    assignments: Array<Assignment>;
+    faceEnrolledAt: string | null;
+    /**
+     * From the last 7 days.
+     */
+    latestPair: Pair | null;
+};
+
+export type FaceCapturesRequest = {
+    front: UploadFile;
+    left: UploadFile;
+    right: UploadFile;
+    consentAt: string;
+    consentVersion: string;
+};
+
+export type FaceEnrolment = {
+    userId: string;
+    enrolledBy: string;
+    consentAt: string;
+    consentVersion: string;
+    /**
+     * Identifies the template, which never leaves the server.
+     */
+    templateRef: string;
+    createdAt: string;
+};
+
 export type Holiday = {
     date: string;
     name: string;
@@ -354,6 +397,29 @@ export type DaySummaryWritable = {
     windows: Array<DayWindow>;
 };
 
+export type DirectReportWritable = {
+    id: string;
+    displayName: string;
+    companyId: string;
+    username: string;
+    roleId: string;
+    departmentId: string | null;
+    departmentName: string | null;
+    designationId: string | null;
+    designationName: string | null;
+    supervisorId: string | null;
+    status: UserStatus;
+    hasDevice: boolean;
+    role: Role;
+    policy: PunchPolicy;
+    assignments: Array<Assignment>;
+    faceEnrolledAt: string | null;
+    /**
+     * From the last 7 days.
+     */
+    latestPair: PairWritable | null;
+};
+
 export type PaginatedPunchListWritable = {
     results: Array<PunchWritable>;
     next: string | null;
@@ -582,6 +648,57 @@ export type ResolveCompanyResponses = {
 };
 
 export type ResolveCompanyResponse = ResolveCompanyResponses[keyof ResolveCompanyResponses];
+
+export type DeleteFaceEnrolmentData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: never;
+    url: '/api/v1/faces/{userId}';
+};
+
+export type DeleteFaceEnrolmentErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type DeleteFaceEnrolmentError = DeleteFaceEnrolmentErrors[keyof DeleteFaceEnrolmentErrors];
+
+export type DeleteFaceEnrolmentResponses = {
+    /**
+     * No response body
+     */
+    204: void;
+};
+
+export type DeleteFaceEnrolmentResponse = DeleteFaceEnrolmentResponses[keyof DeleteFaceEnrolmentResponses];
+
+export type EnrolFaceData = {
+    body: FaceCapturesRequest;
+    path: {
+        userId: string;
+    };
+    query?: never;
+    url: '/api/v1/faces/{userId}/enrol';
+};
+
+export type EnrolFaceErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type EnrolFaceError = EnrolFaceErrors[keyof EnrolFaceErrors];
+
+export type EnrolFaceResponses = {
+    201: FaceEnrolment;
+};
+
+export type EnrolFaceResponse = EnrolFaceResponses[keyof EnrolFaceResponses];
 
 export type CheckHealthData = {
     body?: never;
@@ -826,3 +943,52 @@ export type GetPunchPhotoResponses = {
 };
 
 export type GetPunchPhotoResponse = GetPunchPhotoResponses[keyof GetPunchPhotoResponses];
+
+export type ListDirectReportsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/api/v1/team/direct-reports';
+};
+
+export type ListDirectReportsErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type ListDirectReportsError = ListDirectReportsErrors[keyof ListDirectReportsErrors];
+
+export type ListDirectReportsResponses = {
+    200: Array<DirectReport>;
+};
+
+export type ListDirectReportsResponse = ListDirectReportsResponses[keyof ListDirectReportsResponses];
+
+export type ListMemberDaysData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query: {
+        from: string;
+        to: string;
+    };
+    url: '/api/v1/team/members/{userId}/days';
+};
+
+export type ListMemberDaysErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type ListMemberDaysError = ListMemberDaysErrors[keyof ListMemberDaysErrors];
+
+export type ListMemberDaysResponses = {
+    200: Array<DaySummary>;
+};
+
+export type ListMemberDaysResponse = ListMemberDaysResponses[keyof ListMemberDaysResponses];

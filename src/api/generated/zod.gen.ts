@@ -48,6 +48,23 @@ export const zDayWindow = z.object({
     graceMinutes: z.int()
 });
 
+export const zFaceCapturesRequest = z.object({
+    front: z.string(),
+    left: z.string(),
+    right: z.string(),
+    consentAt: z.iso.datetime({ offset: true }),
+    consentVersion: z.string().min(1).max(40)
+});
+
+export const zFaceEnrolment = z.object({
+    userId: z.uuid(),
+    enrolledBy: z.uuid(),
+    consentAt: z.iso.datetime({ offset: true }),
+    consentVersion: z.string(),
+    templateRef: z.uuid(),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
 export const zHoliday = z.object({
     date: z.iso.date(),
     name: z.string()
@@ -299,6 +316,26 @@ export const zUserReference = z.object({
 
 export const zUserStatus = z.enum(['active', 'disabled']);
 
+export const zDirectReport = z.object({
+    id: z.uuid(),
+    displayName: z.string(),
+    companyId: z.uuid(),
+    username: z.string(),
+    roleId: z.uuid(),
+    departmentId: z.uuid().nullable(),
+    departmentName: z.string().nullable(),
+    designationId: z.uuid().nullable(),
+    designationName: z.string().nullable(),
+    supervisorId: z.uuid().nullable(),
+    status: zUserStatus,
+    hasDevice: z.boolean(),
+    role: zRole,
+    policy: zPunchPolicy,
+    assignments: z.array(zAssignment),
+    faceEnrolledAt: z.iso.datetime({ offset: true }).nullable(),
+    latestPair: zPair.nullable()
+});
+
 export const zOwnUser = z.object({
     id: z.uuid(),
     displayName: z.string(),
@@ -373,6 +410,26 @@ export const zDaySummaryWritable = z.object({
     isWorkingDay: z.boolean(),
     allowsAnyTime: z.boolean(),
     windows: z.array(zDayWindow)
+});
+
+export const zDirectReportWritable = z.object({
+    id: z.uuid(),
+    displayName: z.string(),
+    companyId: z.uuid(),
+    username: z.string(),
+    roleId: z.uuid(),
+    departmentId: z.uuid().nullable(),
+    departmentName: z.string().nullable(),
+    designationId: z.uuid().nullable(),
+    designationName: z.string().nullable(),
+    supervisorId: z.uuid().nullable(),
+    status: zUserStatus,
+    hasDevice: z.boolean(),
+    role: zRole,
+    policy: zPunchPolicy,
+    assignments: z.array(zAssignment),
+    faceEnrolledAt: z.iso.datetime({ offset: true }).nullable(),
+    latestPair: zPairWritable.nullable()
 });
 
 export const zPunchWritable = z.object({
@@ -461,6 +518,13 @@ export const zResolveCompanyResponse = zCompany;
 /**
  * No response body
  */
+export const zDeleteFaceEnrolmentResponse = z.void();
+
+export const zEnrolFaceResponse = zFaceEnrolment;
+
+/**
+ * No response body
+ */
 export const zCheckHealthResponse = z.void();
 
 export const zGetProfileResponse = zProfile;
@@ -480,3 +544,7 @@ export const zCreatePunchResponse = zPunch;
 export const zGetPunchResponse = zPunch;
 
 export const zGetPunchPhotoResponse = z.string();
+
+export const zListDirectReportsResponse = z.array(zDirectReport);
+
+export const zListMemberDaysResponse = z.array(zDaySummary);

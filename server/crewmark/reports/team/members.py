@@ -1,0 +1,64 @@
+"""Loads team members with what a supervisor needs to punch for them, offline too."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from django.db.models import Prefetch, QuerySet
+from django.utils import timezone
+
+from crewmark.accounts.choices import UserStatus
+from crewmark.accounts.models import User
+from crewmark.accounts.selectors import list_current_assignments
+from crewmark.attendance.models import DaySummary
+from crewmark.attendance.rules.pairs import Pair
+from crewmark.companies.models import Company
+from crewmark.faces.selectors import list_usable_enrolments
+
+LATEST_PAIR_MAX_AGE = timedelta(days=7)
+
+
+@dataclass(frozen=True)
+class MemberProfile:
+    user: User
+    is_direct_report: bool
+    face_enrolled_at: datetime | None
+    latest_pair: Pair | None
+
+
+def list_direct_reports(supervisor: User) -> list[MemberProfile]:
+    """Return `supervisor`'s active direct reports, those with no device first."""
+    users = supervisor.direct_reports.filter(status=UserStatus.ACTIVE)
+    return _load_profiles(supervisor, users.order_by("has_device", "display_name", "id"))
+
+
+def get_member_profile(*, viewer: User, user: User) -> MemberProfile:
+    return _load_profiles(viewer, User.objects.filter(id=user.id))[0]
+
+
+def _load_profiles(viewer: User, users: QuerySet[User]) -> list[MemberProfile]:
+    enrolments = list_usable_enrolments().filter(user__in=users)
+    enrolment_times = dict(enrolments.values_list("user_id", "created_at"))
+    latest_pairs = _load_latest_pairs(viewer.company, users)
+    users = users.select_related("department", "designation", "role__policy").prefetch_related(
+        Prefetch("assignments", list_current_assignments(viewer.company))
+    )
+    return [
+        MemberProfile(
+            user=user,
+            is_direct_report=user.supervisor_id == viewer.id,
+            face_enrolled_at=enrolment_times.get(user.id),
+            latest_pair=latest_pairs.get(user.id),
+        )
+        for user in users
+    ]
+
+
+def _load_latest_pairs(company: Company, users: QuerySet[User]) -> dict[UUID, Pair]:
+    start_date = company.get_local_date(timezone.now()) - LATEST_PAIR_MAX_AGE
+    latest_worked_days = (
+        DaySummary.objects.filter(user__in=users, date__gte=start_date, first_in__isnull=False)
+        .order_by("user_id", "-date")
+        .distinct("user_id")
+    )
+    return {summary.user_id: summary.day.pairs[-1] for summary in latest_worked_days}
