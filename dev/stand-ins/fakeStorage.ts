@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
+import { runAsync } from '../../src/device/runAsync';
 import type {
   Keystore,
   KeyValueStorage,
@@ -16,11 +17,6 @@ export interface StringStore {
 }
 
 const SESSION_KEY = 'session';
-
-/** Runs `operation` asynchronously, as a native module would, so that an exception becomes a rejection. */
-function runAsync<Result>(operation: () => Result): Promise<Result> {
-  return Promise.resolve().then(operation);
-}
 
 export function createFakeStorage(store: StringStore): KeyValueStorage {
   return {

@@ -5,7 +5,7 @@ export interface LocationFix {
   lng: number;
   accuracyM: number;
   isMocked: boolean;
-  /** Milliseconds since the epoch. */
+  /** When the fix arrived, in milliseconds since the epoch by the phone's clock. */
   timestamp: number;
 }
 

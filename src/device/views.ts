@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import type { ImageStyle, StyleProp, ViewStyle } from 'react-native';
 
 export interface CameraHandle {
-  /** Resolves to the URI of a temporary, unmirrored JPEG for `PhotoStore.savePhoto`. Rejects before `onReady`. */
+  /** Resolves to the URI of a temporary, unmirrored JPEG for `PhotoStore.savePhoto`. Call only after `onReady`. */
   capturePhoto: () => Promise<string>;
 }
 
