@@ -8,7 +8,8 @@ import { spacing } from '../../theme/tokens';
 import { FIXED_SIZE_MAX_FONT_SCALE } from '../../theme/typography';
 import { Text } from './Text';
 
-const MAX_LABEL_COUNT = 7;
+const MAX_FULLY_LABELLED_BAR_COUNT = 7;
+const SPARSE_LABEL_COUNT = 5;
 const MIN_BAR_HEIGHT = 4;
 const BAR_RADIUS = 7;
 
@@ -36,7 +37,10 @@ export function BarChart({
   const styles = useStyles();
   const { tones } = useTheme();
   const maxValue = Math.max(fullValue, ...bars.map(bar => bar.value));
-  const labelInterval = Math.ceil(bars.length / MAX_LABEL_COUNT);
+  const labelInterval =
+    bars.length > MAX_FULLY_LABELLED_BAR_COUNT
+      ? Math.ceil(bars.length / SPARSE_LABEL_COUNT)
+      : 1;
   // Labelling the middle bar of each interval keeps the labels inside the chart.
   const labelOffset = Math.floor(labelInterval / 2);
   const getBarHeight = (value: number): number =>
