@@ -1,0 +1,16 @@
+export { expect } from '@playwright/test';
+
+export { type ApiSession, connectApi, readPortrait } from './api';
+export type { Clock } from './clock';
+export { generateCompanyCode, type TestUser } from './company';
+export { buildDailyWindows, PROJECT, SITE } from './companyFile';
+export { API_URL } from './environment';
+export { test } from './fixtures';
+export { runManagementCommand } from './management';
+export {
+  setDistance,
+  setOnline,
+  setPermission,
+  switchUser,
+  updateDevice,
+} from './preview';
