@@ -2,8 +2,10 @@
 
 import json
 import uuid
-from datetime import UTC, date, datetime, time
+from concurrent.futures import ThreadPoolExecutor
+from datetime import UTC, date, datetime, time, timedelta
 from pathlib import Path
+from threading import Barrier
 from zoneinfo import ZoneInfo
 
 import time_machine
@@ -19,6 +21,9 @@ from crewmark.common.camel_case import camelize_keys
 
 REPOSITORY_ROOT = Path(__file__).resolve().parents[2]
 MONDAY = date(2027, 3, 1)
+TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY = (
+    MONDAY + timedelta(days=offset) for offset in range(1, 7)
+)
 METRES_PER_DEGREE_OF_LATITUDE = 111_195
 TRANSACTION_STATEMENTS = ("BEGIN", "COMMIT", "SAVEPOINT", "RELEASE", "ROLLBACK")
 
@@ -76,6 +81,38 @@ def create_punch(user, punch_type, clock_time, local_date=MONDAY, actor=None, **
     with time_machine.travel(at, tick=False):
         punch, _ = record_punch(actor=actor or user, submission=PunchSubmission(**fields))
     return punch
+
+
+def get_day(user, work_date=MONDAY):
+    """Return the summary of `work_date` as the API shows it to `user`."""
+    query = {"from": work_date, "to": work_date}
+    return create_client(user).get("/api/v1/me/days", query).json()[0]
+
+
+def get_error(response):
+    return response.status_code, response.json().get("code")
+
+
+def update_record(record, **fields):
+    for name, value in fields.items():
+        setattr(record, name, value)
+    record.save(update_fields=list(fields))
+
+
+def run_concurrently(operations):
+    """Start `operations` together, each on its own connection. Needs `transactional_db`."""
+    barrier = Barrier(len(operations), timeout=30)
+
+    def run_operation(operation):
+        try:
+            connection.ensure_connection()
+            barrier.wait()
+            return operation()
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor(len(operations)) as executor:
+        return list(executor.map(run_operation, operations))
 
 
 def count_queries(operation):
