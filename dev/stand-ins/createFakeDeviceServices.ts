@@ -158,6 +158,7 @@ export function createFakeDeviceServices({
       pushGateway.setSource(source);
       return pushGateway;
     },
+    setNativeAppearance: () => undefined,
     camera,
     CameraView: camera.CameraView,
     DateTimePicker: FakeDateTimePicker,

@@ -34,6 +34,8 @@ export interface DeviceServices {
   fileSharing: FileSharing;
   crashReporter: CrashReporter;
   hideSplashScreen: () => Promise<void>;
+  /** Makes the keyboard, dialogs and system bars follow the app's appearance setting. */
+  setNativeAppearance: (appearance: 'system' | 'light' | 'dark') => void;
   CameraView: ComponentType<CameraViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PhotoView: ComponentType<PhotoViewProps>;

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 
 import type { DeviceServices } from '../device/DeviceServices';
@@ -45,6 +46,10 @@ export function createNativeDeviceServices(): DeviceServices {
     fileSharing: createFileSharing(crashReporter),
     crashReporter,
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
+    setNativeAppearance: appearance =>
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      ),
     CameraView,
     DateTimePicker,
     PhotoView,
