@@ -7,6 +7,7 @@ from concurrent.futures import ThreadPoolExecutor
 from typing import Any
 
 from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from redis import RedisError
 
 logger = logging.getLogger(__name__)
 
@@ -30,5 +31,8 @@ def _send_queued_message(group: str, message: dict[str, Any], queued_at: float) 
     try:
         sending = channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group, message)
         _runner.run(asyncio.wait_for(sending, SEND_TIMEOUT_SECONDS))
-    except Exception as error:  # The executor would discard it silently.
+    except (RedisError, TimeoutError) as error:
         logger.warning("message to group=%s was dropped: %r", group, error)
+    except Exception:
+        # The executor would discard it silently.
+        logger.exception("message to group=%s could not be sent", group)

@@ -4,12 +4,15 @@ from rest_framework import serializers
 
 from crewmark.notifications.models import Notification
 
+MAX_READ_ID_COUNT = 1000
+
 
 class MessageParamsSerializer(serializers.Serializer[Any]):
     """The values in a notification's text. Each message key uses some of them."""
 
     request_kind = serializers.CharField(required=False)
     leave_type = serializers.CharField(required=False)
+    half_day = serializers.BooleanField(required=False)
     start_date = serializers.DateField(required=False)
     end_date = serializers.DateField(required=False)
     overtime_minutes = serializers.IntegerField(required=False)
@@ -36,3 +39,16 @@ class NotificationSerializer(serializers.Serializer[Notification]):
     message_params = MessageParamsSerializer()
     read = serializers.BooleanField()
     created_at = serializers.DateTimeField()
+
+
+class UnreadCountSerializer(serializers.Serializer[Any]):
+    unread_count = serializers.IntegerField()
+
+
+class MarkReadSerializer(serializers.Serializer[Any]):
+    ids = serializers.ListField(
+        child=serializers.UUIDField(),
+        required=False,
+        max_length=MAX_READ_ID_COUNT,
+        help_text="All of the caller's notifications if omitted.",
+    )

@@ -1,4 +1,4 @@
-"""Stores notifications. Call these inside the transaction that makes the change."""
+"""Stores notifications. Call `notify_*` inside the transaction that makes the change."""
 
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -8,11 +8,13 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from crewmark.accounts.choices import Language
 from crewmark.accounts.models import User
 from crewmark.notifications.choices import MessageKey, NotificationKind
 from crewmark.notifications.events import publish_notification
 from crewmark.notifications.messages import format_title
 from crewmark.notifications.models import Notification
+from crewmark.notifications.selectors import list_unread_notifications
 
 KINDS_BY_MESSAGE_KEY = {
     MessageKey.PUNCH_IN_REMINDER: NotificationKind.REMINDER,
@@ -33,6 +35,7 @@ class RequestDetails:
     start_date: date
     end_date: date
     leave_type: str | None = None
+    half_day: bool = False
     hours: Decimal | None = None
 
     def build_params(self) -> dict[str, Any]:
@@ -41,6 +44,7 @@ class RequestDetails:
             "start_date": self.start_date.isoformat(),
             "end_date": self.end_date.isoformat(),
             "leave_type": self.leave_type,
+            "half_day": self.half_day,
             "overtime_minutes": round(self.hours * 60) if self.hours else None,
         }
 
@@ -65,7 +69,7 @@ class PunchDetails:
 def notify_request_filed(*, request: RequestDetails, approver: User) -> None:
     params = {**request.build_params(), "member_name": request.user.display_name}
     _deliver_notification(
-        _build_notification(approver.id, MessageKey.REQUEST_FILED, str(request.id), params)
+        build_notification(approver.id, MessageKey.REQUEST_FILED, str(request.id), params)
     )
 
 
@@ -84,6 +88,28 @@ def notify_punch_rejected(*, punch: PunchDetails, reviewed_by: User, comment: st
         _notify_decision(recipient, MessageKey.PUNCH_REJECTED, punch, reviewed_by, comment)
 
 
+def mark_notifications_read(*, user: User, ids: list[UUID] | None = None) -> None:
+    """Mark `user`'s notifications among `ids` as read, or all of them if `ids` is None."""
+    notifications = list_unread_notifications(user)
+    if ids is not None:
+        notifications = notifications.filter(id__in=ids)
+    notifications.update(read=True)
+
+
+def build_notification(
+    user_id: UUID, message_key: MessageKey, ref_id: str, params: dict[str, Any]
+) -> Notification:
+    message_params = {name: value for name, value in params.items() if value is not None}
+    return Notification(
+        user_id=user_id,
+        kind=KINDS_BY_MESSAGE_KEY[message_key],
+        ref_id=ref_id,
+        title=format_title(message_key, message_params, Language.ENGLISH),
+        message_key=message_key,
+        message_params=message_params,
+    )
+
+
 def _notify_decision(
     recipient: User,
     message_key: MessageKey,
@@ -97,24 +123,10 @@ def _notify_decision(
         "decider_name": decided_by.display_name,
         "comment": comment or None,
     }
-    notification = _build_notification(recipient.id, message_key, str(subject.id), params)
+    notification = build_notification(recipient.id, message_key, str(subject.id), params)
     if recipient.email and recipient.approval_updates_enabled:
         notification.email_due_at = timezone.now()
     _deliver_notification(notification)
-
-
-def _build_notification(
-    user_id: UUID, message_key: MessageKey, ref_id: str, params: dict[str, Any]
-) -> Notification:
-    message_params = {name: value for name, value in params.items() if value is not None}
-    return Notification(
-        user_id=user_id,
-        kind=KINDS_BY_MESSAGE_KEY[message_key],
-        ref_id=ref_id,
-        title=format_title(message_key, message_params),
-        message_key=message_key,
-        message_params=message_params,
-    )
 
 
 def _deliver_notification(notification: Notification) -> None:

@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.core.management.base import BaseCommand
+from django.core.management.base import BaseCommand, CommandError
 
 from crewmark.attendance.services.scheduled_jobs import run_scheduled_jobs
 
@@ -9,4 +9,6 @@ class Command(BaseCommand):
     help = "Run once what Celery beat runs each minute."
 
     def handle(self, *args: Any, **options: Any) -> None:
-        run_scheduled_jobs()
+        failure_count = run_scheduled_jobs()
+        if failure_count:
+            raise CommandError(f"failure_count={failure_count}; the log names each job and company")
