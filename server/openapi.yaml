@@ -356,6 +356,80 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/v1/notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - name: page
+        in: query
+        description: Starts at 1.
+        schema:
+          type: integer
+          minimum: 1
+      - name: pageSize
+        in: query
+        description: Defaults to 50 and is capped at 200.
+        schema:
+          type: integer
+          minimum: 1
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/notifications/read:
+    post:
+      operationId: markNotificationsRead
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/notifications/unread-count:
+    get:
+      operationId: getUnreadNotificationCount
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/v1/punches:
     get:
       operationId: listPunches
@@ -921,6 +995,88 @@ components:
       - unpaid
       - other
       type: string
+    MarkReadRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: All of the caller's notifications if omitted.
+          maxItems: 1000
+    MessageParams:
+      type: object
+      description: The values in a notification's text. Each message key uses some
+        of them.
+      properties:
+        requestKind:
+          type: string
+        leaveType:
+          type: string
+        halfDay:
+          type: boolean
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        overtimeMinutes:
+          type: integer
+        punchType:
+          type: string
+        workDate:
+          type: string
+          format: date
+        at:
+          type: string
+          format: date-time
+          description: The time of the punch, or of the window's start or end.
+        windowClosesAt:
+          type: string
+          format: date-time
+        memberName:
+          type: string
+          description: Whose request or punch it is, if not the recipient's.
+        deciderName:
+          type: string
+        comment:
+          type: string
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        kind:
+          type: string
+        refId:
+          type: string
+        title:
+          type: string
+        messageKey:
+          type: string
+        messageParams:
+          $ref: '#/components/schemas/MessageParams'
+        read:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - kind
+      - messageKey
+      - messageParams
+      - read
+      - refId
+      - title
+      - userId
     OwnUser:
       type: object
       properties:
@@ -994,6 +1150,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AuditEntry'
+        next:
+          type: string
+          nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         next:
           type: string
           nullable: true
@@ -1584,6 +1753,13 @@ components:
       required:
       - refreshToken
       - token
+    UnreadCount:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
     UserReference:
       type: object
       properties:

@@ -10,6 +10,7 @@ api_patterns: list[URLPattern | URLResolver] = [
     path("", include("crewmark.audit.urls")),
     path("", include("crewmark.faces.urls")),
     path("", include("crewmark.reports.team.urls")),
+    path("", include("crewmark.notifications.urls")),
     path("health", HealthView.as_view()),
     re_path("", handle_unknown_route),
 ]

@@ -36,7 +36,11 @@ def get_company_group(company_id: UUID) -> str:
 
 
 def build_refetch_event(topics: Sequence[Topic], *, is_throttled: bool = False) -> dict[str, Any]:
-    return {"type": "refetch", "topics": [str(topic) for topic in topics], "throttled": is_throttled}
+    return {
+        "type": "refetch",
+        "topics": [str(topic) for topic in topics],
+        "throttled": is_throttled,
+    }
 
 
 def publish_refetch(*, user: User, topics: Sequence[Topic]) -> None:
@@ -71,7 +75,9 @@ def _publish_team_event(supervisor_id: UUID, topics: Sequence[Topic]) -> None:
     key, now = (supervisor_id, frozenset(topics)), time.monotonic()
     if now >= _next_team_event_times.get(key, now):
         _next_team_event_times[key] = now + TEAM_EVENT_INTERVAL_SECONDS
-        _publish_event(get_team_group(supervisor_id), build_refetch_event(topics, is_throttled=True))
+        _publish_event(
+            get_team_group(supervisor_id), build_refetch_event(topics, is_throttled=True)
+        )
 
 
 def _publish_after_commit(group: str, event: dict[str, Any]) -> None:

@@ -13,6 +13,7 @@ from crewmark.accounts.models import User
 from crewmark.accounts.tokens import TokenPair, issue_tokens, revoke_all_tokens
 from crewmark.common.errors import InvalidCredentialsError
 from crewmark.faces.models import FaceEnrolment
+from crewmark.notifications.events import close_user_sockets
 
 
 def update_preferences(user: User, **preferences: str | bool) -> None:
@@ -56,3 +57,4 @@ def disable_user(*, user: User, actor: User) -> None:
 
 def _end_sessions(user: User) -> None:
     revoke_all_tokens(user)
+    close_user_sockets(user)

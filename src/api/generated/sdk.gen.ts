@@ -2,8 +2,8 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CheckHealthData, CheckHealthErrors, CheckHealthResponses, CreatePunchData, CreatePunchErrors, CreatePunchResponses, DeleteFaceEnrolmentData, DeleteFaceEnrolmentErrors, DeleteFaceEnrolmentResponses, EnrolFaceData, EnrolFaceErrors, EnrolFaceResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetPunchData, GetPunchErrors, GetPunchPhotoData, GetPunchPhotoErrors, GetPunchPhotoResponses, GetPunchResponses, GetTodayData, GetTodayErrors, GetTodayResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListDirectReportsData, ListDirectReportsErrors, ListDirectReportsResponses, ListMemberDaysData, ListMemberDaysErrors, ListMemberDaysResponses, ListOwnAssignmentsData, ListOwnAssignmentsErrors, ListOwnAssignmentsResponses, ListOwnDaysData, ListOwnDaysErrors, ListOwnDaysResponses, ListPunchesData, ListPunchesErrors, ListPunchesResponses, RefreshAccessTokenData, RefreshAccessTokenErrors, RefreshAccessTokenResponses, ResolveCompanyData, ResolveCompanyErrors, ResolveCompanyResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, UpdatePreferencesData, UpdatePreferencesErrors, UpdatePreferencesResponses } from './types.gen';
-import { zChangePasswordResponse, zCheckHealthResponse, zCreatePunchResponse, zDeleteFaceEnrolmentResponse, zEnrolFaceResponse, zGetProfileResponse, zGetPunchPhotoResponse, zGetPunchResponse, zGetTodayResponse, zListAuditEntriesResponse, zListDirectReportsResponse, zListMemberDaysResponse, zListOwnAssignmentsResponse, zListOwnDaysResponse, zListPunchesResponse, zRefreshAccessTokenResponse, zResolveCompanyResponse, zSignInResponse, zSignOutResponse, zUpdatePreferencesResponse } from './zod.gen';
+import type { ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CheckHealthData, CheckHealthErrors, CheckHealthResponses, CreatePunchData, CreatePunchErrors, CreatePunchResponses, DeleteFaceEnrolmentData, DeleteFaceEnrolmentErrors, DeleteFaceEnrolmentResponses, EnrolFaceData, EnrolFaceErrors, EnrolFaceResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetPunchData, GetPunchErrors, GetPunchPhotoData, GetPunchPhotoErrors, GetPunchPhotoResponses, GetPunchResponses, GetTodayData, GetTodayErrors, GetTodayResponses, GetUnreadNotificationCountData, GetUnreadNotificationCountErrors, GetUnreadNotificationCountResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListDirectReportsData, ListDirectReportsErrors, ListDirectReportsResponses, ListMemberDaysData, ListMemberDaysErrors, ListMemberDaysResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOwnAssignmentsData, ListOwnAssignmentsErrors, ListOwnAssignmentsResponses, ListOwnDaysData, ListOwnDaysErrors, ListOwnDaysResponses, ListPunchesData, ListPunchesErrors, ListPunchesResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RefreshAccessTokenData, RefreshAccessTokenErrors, RefreshAccessTokenResponses, ResolveCompanyData, ResolveCompanyErrors, ResolveCompanyResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, UpdatePreferencesData, UpdatePreferencesErrors, UpdatePreferencesResponses } from './types.gen';
+import { zChangePasswordResponse, zCheckHealthResponse, zCreatePunchResponse, zDeleteFaceEnrolmentResponse, zEnrolFaceResponse, zGetProfileResponse, zGetPunchPhotoResponse, zGetPunchResponse, zGetTodayResponse, zGetUnreadNotificationCountResponse, zListAuditEntriesResponse, zListDirectReportsResponse, zListMemberDaysResponse, zListNotificationsResponse, zListOwnAssignmentsResponse, zListOwnDaysResponse, zListPunchesResponse, zMarkNotificationsReadResponse, zRefreshAccessTokenResponse, zResolveCompanyResponse, zSignInResponse, zSignOutResponse, zUpdatePreferencesResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -155,6 +155,33 @@ export const getToday = <ThrowOnError extends boolean = true>(options?: Options<
     responseValidator: async (data) => await zGetTodayResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/api/v1/me/today',
+    ...options
+});
+
+export const listNotifications = <ThrowOnError extends boolean = true>(options?: Options<ListNotificationsData, ThrowOnError>) => (options?.client ?? client).get<ListNotificationsResponses, ListNotificationsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListNotificationsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/notifications',
+    ...options
+});
+
+export const markNotificationsRead = <ThrowOnError extends boolean = true>(options?: Options<MarkNotificationsReadData, ThrowOnError>) => (options?.client ?? client).post<MarkNotificationsReadResponses, MarkNotificationsReadErrors, ThrowOnError>({
+    responseValidator: async (data) => await zMarkNotificationsReadResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/notifications/read',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+export const getUnreadNotificationCount = <ThrowOnError extends boolean = true>(options?: Options<GetUnreadNotificationCountData, ThrowOnError>) => (options?.client ?? client).get<GetUnreadNotificationCountResponses, GetUnreadNotificationCountErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetUnreadNotificationCountResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/notifications/unread-count',
     ...options
 });
 

@@ -126,6 +126,50 @@ export type Language = 'en' | 'hi' | 'bn' | 'es';
 
 export type LeaveType = 'annual' | 'sick' | 'unpaid' | 'other';
 
+export type MarkReadRequest = {
+    /**
+     * All of the caller's notifications if omitted.
+     */
+    ids?: Array<string>;
+};
+
+/**
+ * The values in a notification's text. Each message key uses some of them.
+ */
+export type MessageParams = {
+    requestKind?: string;
+    leaveType?: string;
+    halfDay?: boolean;
+    startDate?: string;
+    endDate?: string;
+    overtimeMinutes?: number;
+    punchType?: string;
+    workDate?: string;
+    /**
+     * The time of the punch, or of the window's start or end.
+     */
+    at?: string;
+    windowClosesAt?: string;
+    /**
+     * Whose request or punch it is, if not the recipient's.
+     */
+    memberName?: string;
+    deciderName?: string;
+    comment?: string;
+};
+
+export type Notification = {
+    id: string;
+    userId: string;
+    kind: string;
+    refId: string;
+    title: string;
+    messageKey: string;
+    messageParams: MessageParams;
+    read: boolean;
+    createdAt: string;
+};
+
 export type OwnUser = {
     id: string;
     displayName: string;
@@ -147,6 +191,11 @@ export type OwnUser = {
 
 export type PaginatedAuditEntryList = {
     results: Array<AuditEntry>;
+    next: string | null;
+};
+
+export type PaginatedNotificationList = {
+    results: Array<Notification>;
     next: string | null;
 };
 
@@ -349,6 +398,10 @@ export type Today = {
 export type TokenPair = {
     token: string;
     refreshToken: string;
+};
+
+export type UnreadCount = {
+    unreadCount: number;
 };
 
 export type UserReference = {
@@ -837,6 +890,84 @@ export type GetTodayResponses = {
 };
 
 export type GetTodayResponse = GetTodayResponses[keyof GetTodayResponses];
+
+export type ListNotificationsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Starts at 1.
+         */
+        page?: number;
+        /**
+         * Defaults to 50 and is capped at 200.
+         */
+        pageSize?: number;
+    };
+    url: '/api/v1/notifications';
+};
+
+export type ListNotificationsErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type ListNotificationsError = ListNotificationsErrors[keyof ListNotificationsErrors];
+
+export type ListNotificationsResponses = {
+    200: PaginatedNotificationList;
+};
+
+export type ListNotificationsResponse = ListNotificationsResponses[keyof ListNotificationsResponses];
+
+export type MarkNotificationsReadData = {
+    body?: MarkReadRequest;
+    path?: never;
+    query?: never;
+    url: '/api/v1/notifications/read';
+};
+
+export type MarkNotificationsReadErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type MarkNotificationsReadError = MarkNotificationsReadErrors[keyof MarkNotificationsReadErrors];
+
+export type MarkNotificationsReadResponses = {
+    /**
+     * No response body
+     */
+    204: void;
+};
+
+export type MarkNotificationsReadResponse = MarkNotificationsReadResponses[keyof MarkNotificationsReadResponses];
+
+export type GetUnreadNotificationCountData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/api/v1/notifications/unread-count';
+};
+
+export type GetUnreadNotificationCountErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type GetUnreadNotificationCountError = GetUnreadNotificationCountErrors[keyof GetUnreadNotificationCountErrors];
+
+export type GetUnreadNotificationCountResponses = {
+    200: UnreadCount;
+};
+
+export type GetUnreadNotificationCountResponse = GetUnreadNotificationCountResponses[keyof GetUnreadNotificationCountResponses];
 
 export type ListPunchesData = {
     body?: never;

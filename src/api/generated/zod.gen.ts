@@ -84,8 +84,48 @@ export const zLeaveType = z.enum([
     'other'
 ]);
 
+export const zMarkReadRequest = z.object({
+    ids: z.array(z.uuid()).max(1000).optional()
+});
+
+/**
+ * The values in a notification's text. Each message key uses some of them.
+ */
+export const zMessageParams = z.object({
+    requestKind: z.string().optional(),
+    leaveType: z.string().optional(),
+    halfDay: z.boolean().optional(),
+    startDate: z.iso.date().optional(),
+    endDate: z.iso.date().optional(),
+    overtimeMinutes: z.int().optional(),
+    punchType: z.string().optional(),
+    workDate: z.iso.date().optional(),
+    at: z.iso.datetime({ offset: true }).optional(),
+    windowClosesAt: z.iso.datetime({ offset: true }).optional(),
+    memberName: z.string().optional(),
+    deciderName: z.string().optional(),
+    comment: z.string().optional()
+});
+
+export const zNotification = z.object({
+    id: z.uuid(),
+    userId: z.uuid(),
+    kind: z.string(),
+    refId: z.string(),
+    title: z.string(),
+    messageKey: z.string(),
+    messageParams: zMessageParams,
+    read: z.boolean(),
+    createdAt: z.iso.datetime({ offset: true })
+});
+
 export const zPaginatedAuditEntryList = z.object({
     results: z.array(zAuditEntry),
+    next: z.string().nullable()
+});
+
+export const zPaginatedNotificationList = z.object({
+    results: z.array(zNotification),
     next: z.string().nullable()
 });
 
@@ -307,6 +347,10 @@ export const zToday = z.object({
 export const zTokenPair = z.object({
     token: z.string(),
     refreshToken: z.string()
+});
+
+export const zUnreadCount = z.object({
+    unreadCount: z.int()
 });
 
 export const zUserReference = z.object({
@@ -536,6 +580,15 @@ export const zListOwnAssignmentsResponse = z.array(zAssignment);
 export const zListOwnDaysResponse = z.array(zDaySummary);
 
 export const zGetTodayResponse = zToday;
+
+export const zListNotificationsResponse = zPaginatedNotificationList;
+
+/**
+ * No response body
+ */
+export const zMarkNotificationsReadResponse = z.void();
+
+export const zGetUnreadNotificationCountResponse = zUnreadCount;
 
 export const zListPunchesResponse = zPaginatedPunchList;
 

@@ -16,6 +16,8 @@ from crewmark.attendance.selectors.calendar import is_absence_unsettled
 from crewmark.attendance.services.days import refresh_summaries
 from crewmark.companies.models import Company, PunchPolicy
 from crewmark.companies.selectors import get_holiday_names
+from crewmark.notifications.choices import Topic
+from crewmark.notifications.events import publish_company_refetch
 
 
 def record_absences(company: Company) -> None:
@@ -32,10 +34,12 @@ def record_absences(company: Company) -> None:
     policies = list(PunchPolicy.objects.filter(company=company))
     holiday_names = get_holiday_names(company=company, start_date=start_date, end_date=end_date)
 
+    has_due_absences = False
     for work_date in list_dates(start_date, end_date):
         due_schedules = _get_due_schedules(company, policies, work_date, now)
         if due_schedules and work_date not in holiday_names:
             _create_absent_days(due_schedules, work_date, now)
+            has_due_absences = True
 
     # A day can be recorded before its absence is due, for example when its only punch is rejected.
     refresh_summaries(
@@ -43,6 +47,8 @@ def record_absences(company: Company) -> None:
     )
     company.absences_recorded_until = now
     company.save(update_fields=["absences_recorded_until"])
+    if has_due_absences:
+        publish_company_refetch(company=company, topics=[Topic.ATTENDANCE])
 
 
 def _get_due_schedules(

@@ -8,6 +8,7 @@ from django.utils import timezone
 from crewmark.accounts.locks import lock_user
 from crewmark.accounts.models import User
 from crewmark.accounts.reporting_chain import get_visible_user
+from crewmark.attendance.choices import PunchOutcome
 from crewmark.attendance.models import Punch
 from crewmark.attendance.photo_storage import save_punch_photo
 from crewmark.attendance.rules.geofence import compute_distance_m
@@ -24,6 +25,8 @@ from crewmark.common.photos import Photo, encode_jpeg
 from crewmark.companies.choices import PunchMethod
 from crewmark.companies.selectors import ProjectSite, get_project_site
 from crewmark.faces.verification import check_face
+from crewmark.notifications.choices import Topic
+from crewmark.notifications.events import publish_refetch, publish_team_refetch
 
 
 @dataclass(frozen=True)
@@ -93,6 +96,7 @@ def _create_punch(actor: User, submission: PunchSubmission) -> Punch:
             _audit_proxy_punch(punch)
         if jpeg:
             save_punch_photo(punch, jpeg)
+        _publish_punch_event(punch)
     return punch
 
 
@@ -148,3 +152,12 @@ def _audit_proxy_punch(punch: Punch) -> None:
             "reason": punch.reason,
         },
     )
+
+
+def _publish_punch_event(punch: Punch) -> None:
+    topics = [Topic.ATTENDANCE]
+    if punch.outcome == PunchOutcome.FLAGGED:
+        topics.append(Topic.REQUESTS)
+    # The app that sent the punch learns of it from the response.
+    publish_event = publish_refetch if punch.is_proxy else publish_team_refetch
+    publish_event(user=punch.user, topics=topics)
