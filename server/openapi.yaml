@@ -4,6 +4,202 @@ info:
   version: '1'
   description: Attendance and leave for field crews.
 paths:
+  /api/v1/approvals:
+    get:
+      operationId: listApprovals
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - leave
+          - correction
+          - overtime
+          type: string
+          minLength: 1
+      - name: page
+        in: query
+        description: Starts at 1.
+        schema:
+          type: integer
+          minimum: 1
+      - name: pageSize
+        in: query
+        description: Defaults to 50 and is capped at 200.
+        schema:
+          type: integer
+          minimum: 1
+      tags:
+      - approvals
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAnyRequestList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/approvals/counts:
+    get:
+      operationId: getApprovalCounts
+      tags:
+      - approvals
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApprovalCounts'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/approvals/punches:
+    get:
+      operationId: listFlaggedPunches
+      parameters:
+      - name: page
+        in: query
+        description: Starts at 1.
+        schema:
+          type: integer
+          minimum: 1
+      - name: pageSize
+        in: query
+        description: Defaults to 50 and is capped at 200.
+        schema:
+          type: integer
+          minimum: 1
+      tags:
+      - approvals
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPunchReviewList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/approvals/punches/accept-delayed:
+    post:
+      operationId: acceptDelayedPunches
+      description: Accept every punch of the caller's team whose only flag is `delayed_sync`.
+      tags:
+      - approvals
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AcceptedPunchCount'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/attendance-requests:
+    get:
+      operationId: listAttendanceRequests
+      parameters:
+      - name: page
+        in: query
+        description: Starts at 1.
+        schema:
+          type: integer
+          minimum: 1
+      - name: pageSize
+        in: query
+        description: Defaults to 50 and is capped at 200.
+        schema:
+          type: integer
+          minimum: 1
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          minLength: 1
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: 'A team member. Default: the caller.'
+      tags:
+      - attendance-requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAttendanceRequestList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createAttendanceRequest
+      tags:
+      - attendance-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AttendanceSubmissionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceRequest'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/v1/audit-entries:
     get:
       operationId: listAuditEntries
@@ -229,6 +425,177 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/leave-balances:
+    get:
+      operationId: listLeaveBalances
+      parameters:
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: 'A team member. Default: the caller.'
+      - in: query
+        name: year
+        schema:
+          type: integer
+          maximum: 2999
+          minimum: 1900
+      tags:
+      - leave-balances
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/LeaveBalance'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/leave-requests:
+    get:
+      operationId: listLeaveRequests
+      parameters:
+      - name: page
+        in: query
+        description: Starts at 1.
+        schema:
+          type: integer
+          minimum: 1
+      - name: pageSize
+        in: query
+        description: Defaults to 50 and is capped at 200.
+        schema:
+          type: integer
+          minimum: 1
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          minLength: 1
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: 'A team member. Default: the caller.'
+      tags:
+      - leave-requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeaveRequestList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createLeaveRequest
+      tags:
+      - leave-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeaveSubmissionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/leave-requests/preview:
+    get:
+      operationId: previewLeaveRequest
+      description: Count the days that a request would use, without filing it.
+      parameters:
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: halfDay
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: type
+        schema:
+          enum:
+          - annual
+          - sick
+          - unpaid
+          - other
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: 'A team member. Default: the caller.'
+      tags:
+      - leave-requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeavePreview'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -576,6 +943,183 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/v1/punches/{punchId}/review:
+    get:
+      operationId: getPunchReview
+      description: Return the punch with the decisions that the caller may make on
+        it.
+      parameters:
+      - in: path
+        name: punchId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - punches
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PunchReview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: reviewPunch
+      parameters:
+      - in: path
+        name: punchId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - punches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionSubmissionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Punch'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/requests/{requestId}:
+    get:
+      operationId: getRequest
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnyRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/requests/{requestId}/cancel:
+    post:
+      operationId: cancelRequest
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnyRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/requests/{requestId}/decision:
+    post:
+      operationId: decideRequest
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionSubmissionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnyRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/requests/approver:
+    get:
+      operationId: getRequestApprover
+      description: Name the supervisor to whom a request would go if the caller filed
+        it now.
+      parameters:
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: 'A team member. Default: the caller.'
+      tags:
+      - requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestApprover'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/v1/team/direct-reports:
     get:
       operationId: listDirectReports
@@ -639,8 +1183,50 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/v1/team/missed-outs:
+    get:
+      operationId: listMissedOuts
+      description: List the team's unclosed pairs of the last 31 days that need a
+        correction.
+      parameters:
+      - name: page
+        in: query
+        description: Starts at 1.
+        schema:
+          type: integer
+          minimum: 1
+      - name: pageSize
+        in: query
+        description: Defaults to 50 and is capped at 200.
+        schema:
+          type: integer
+          minimum: 1
+      tags:
+      - team
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMissedOutList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    AcceptedPunchCount:
+      type: object
+      properties:
+        acceptedCount:
+          type: integer
+      required:
+      - acceptedCount
     AccessToken:
       type: object
       properties:
@@ -648,6 +1234,49 @@ components:
           type: string
       required:
       - token
+    AllowanceImpact:
+      type: object
+      properties:
+        year:
+          type: integer
+        allowanceDayCount:
+          type: number
+          format: double
+        remainingDayCount:
+          type: number
+          format: double
+          description: After approval. Can be negative.
+      required:
+      - allowanceDayCount
+      - remainingDayCount
+      - year
+    AnyRequest:
+      oneOf:
+      - $ref: '#/components/schemas/LeaveRequest'
+      - $ref: '#/components/schemas/AttendanceRequest'
+    ApprovalCounts:
+      type: object
+      properties:
+        total:
+          type: integer
+        leave:
+          type: integer
+        correction:
+          type: integer
+        overtime:
+          type: integer
+        punch:
+          type: integer
+        delayedPunch:
+          type: integer
+          description: The part of `punch` whose only flag is `delayed_sync`.
+      required:
+      - correction
+      - delayedPunch
+      - leave
+      - overtime
+      - punch
+      - total
     Assignment:
       type: object
       properties:
@@ -664,6 +1293,164 @@ components:
       - from
       - project
       - to
+    AttendanceRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        filedBy:
+          type: string
+          format: uuid
+        filedByName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        reason:
+          type: string
+        status:
+          $ref: '#/components/schemas/RequestStatus'
+        decidedBy:
+          type: string
+          format: uuid
+          nullable: true
+          description: Who decided or cancelled it.
+        decidedByName:
+          type: string
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        comment:
+          type: string
+          nullable: true
+        approver:
+          allOf:
+          - $ref: '#/components/schemas/UserReference'
+          nullable: true
+          description: While pending, the nearest supervisor who may approve it.
+        canApprove:
+          type: boolean
+        canReject:
+          type: boolean
+        canCancel:
+          type: boolean
+        kind:
+          $ref: '#/components/schemas/AttendanceRequestKind'
+        date:
+          type: string
+          format: date
+        inAt:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          nullable: true
+        outAt:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          nullable: true
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        hours:
+          type: number
+          format: double
+          nullable: true
+        requestedMinutes:
+          type: integer
+          description: The length of the corrected pair or the overtime.
+        workedMinutes:
+          type: integer
+          description: As recorded on `date` now.
+        hoursChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursChange'
+          description: 'For a pending correction: `date`, then other dates that it
+            changes.'
+      required:
+      - approver
+      - canApprove
+      - canCancel
+      - canReject
+      - comment
+      - createdAt
+      - date
+      - decidedAt
+      - decidedBy
+      - decidedByName
+      - filedBy
+      - filedByName
+      - hours
+      - hoursChanges
+      - id
+      - inAt
+      - kind
+      - outAt
+      - projectId
+      - projectName
+      - reason
+      - requestedMinutes
+      - status
+      - userId
+      - userName
+      - workedMinutes
+    AttendanceRequestKind:
+      enum:
+      - correction
+      - overtime
+      type: string
+    AttendanceSubmissionRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+          description: 'A team member. Default: the caller.'
+        id:
+          type: string
+          format: uuid
+          description: Repeating it returns the stored request.
+        reason:
+          type: string
+          default: ''
+          maxLength: 500
+        kind:
+          $ref: '#/components/schemas/AttendanceRequestKind'
+        date:
+          type: string
+          format: date
+        inAt:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          nullable: true
+        outAt:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          nullable: true
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        hours:
+          type: number
+          format: double
+          maximum: 16
+          minimum: 0.01
+          nullable: true
+      required:
+      - date
+      - kind
     AuditEntry:
       type: object
       properties:
@@ -844,6 +1631,22 @@ components:
       - endsAt
       - graceMinutes
       - startsAt
+    Decision:
+      enum:
+      - approved
+      - rejected
+      type: string
+    DecisionSubmissionRequest:
+      type: object
+      properties:
+        decision:
+          $ref: '#/components/schemas/Decision'
+        comment:
+          type: string
+          nullable: true
+          maxLength: 500
+      required:
+      - decision
     DirectReport:
       type: object
       properties:
@@ -981,6 +1784,20 @@ components:
       required:
       - date
       - name
+    HoursChange:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        minutesBefore:
+          type: integer
+        minutesAfter:
+          type: integer
+      required:
+      - date
+      - minutesAfter
+      - minutesBefore
     Language:
       enum:
       - en
@@ -988,6 +1805,174 @@ components:
       - bn
       - es
       type: string
+    LeaveBalance:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/LeaveType'
+        year:
+          type: integer
+        usedDayCount:
+          type: number
+          format: double
+        allowanceDayCount:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - allowanceDayCount
+      - type
+      - usedDayCount
+      - year
+    LeavePreview:
+      type: object
+      properties:
+        dayCount:
+          type: number
+          format: double
+        allowanceImpacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/AllowanceImpact'
+        overlapsApprovedLeave:
+          type: boolean
+      required:
+      - allowanceImpacts
+      - dayCount
+      - overlapsApprovedLeave
+    LeaveRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        filedBy:
+          type: string
+          format: uuid
+        filedByName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        reason:
+          type: string
+        status:
+          $ref: '#/components/schemas/RequestStatus'
+        decidedBy:
+          type: string
+          format: uuid
+          nullable: true
+          description: Who decided or cancelled it.
+        decidedByName:
+          type: string
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        comment:
+          type: string
+          nullable: true
+        approver:
+          allOf:
+          - $ref: '#/components/schemas/UserReference'
+          nullable: true
+          description: While pending, the nearest supervisor who may approve it.
+        canApprove:
+          type: boolean
+        canReject:
+          type: boolean
+        canCancel:
+          type: boolean
+        kind:
+          $ref: '#/components/schemas/LeaveRequestKind'
+        type:
+          $ref: '#/components/schemas/LeaveType'
+        start:
+          type: string
+          format: date
+        end:
+          type: string
+          format: date
+        halfDay:
+          type: boolean
+        dayCount:
+          type: number
+          format: double
+        allowanceImpacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/AllowanceImpact'
+          description: Only while pending.
+        awayTeammates:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserReference'
+          description: Only while pending, and only for a supervisor.
+      required:
+      - allowanceImpacts
+      - approver
+      - awayTeammates
+      - canApprove
+      - canCancel
+      - canReject
+      - comment
+      - createdAt
+      - dayCount
+      - decidedAt
+      - decidedBy
+      - decidedByName
+      - end
+      - filedBy
+      - filedByName
+      - halfDay
+      - id
+      - kind
+      - reason
+      - start
+      - status
+      - type
+      - userId
+      - userName
+    LeaveRequestKind:
+      enum:
+      - leave
+      type: string
+    LeaveSubmissionRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+          description: 'A team member. Default: the caller.'
+        id:
+          type: string
+          format: uuid
+          description: Repeating it returns the stored request.
+        reason:
+          type: string
+          default: ''
+          maxLength: 500
+        type:
+          $ref: '#/components/schemas/LeaveType'
+        start:
+          type: string
+          format: date
+        end:
+          type: string
+          format: date
+        halfDay:
+          type: boolean
+          default: false
+      required:
+      - end
+      - start
+      - type
     LeaveType:
       enum:
       - annual
@@ -1043,6 +2028,20 @@ components:
           type: string
         comment:
           type: string
+    MissedOut:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        pair:
+          $ref: '#/components/schemas/Pair'
+      required:
+      - pair
+      - userId
+      - userName
     Notification:
       type: object
       properties:
@@ -1140,6 +2139,32 @@ components:
       - status
       - supervisorId
       - username
+    PaginatedAnyRequestList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnyRequest'
+        next:
+          type: string
+          nullable: true
+    PaginatedAttendanceRequestList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendanceRequest'
+        next:
+          type: string
+          nullable: true
     PaginatedAuditEntryList:
       type: object
       required:
@@ -1150,6 +2175,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AuditEntry'
+        next:
+          type: string
+          nullable: true
+    PaginatedLeaveRequestList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveRequest'
+        next:
+          type: string
+          nullable: true
+    PaginatedMissedOutList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MissedOut'
         next:
           type: string
           nullable: true
@@ -1176,6 +2227,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Punch'
+        next:
+          type: string
+          nullable: true
+    PaginatedPunchReviewList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PunchReview'
         next:
           type: string
           nullable: true
@@ -1496,6 +2560,19 @@ components:
       - code
       - detail
       - punch
+    PunchReview:
+      type: object
+      properties:
+        punch:
+          $ref: '#/components/schemas/Punch'
+        canApprove:
+          type: boolean
+        canReject:
+          type: boolean
+      required:
+      - canApprove
+      - canReject
+      - punch
     PunchState:
       enum:
       - not_started
@@ -1584,6 +2661,22 @@ components:
           maxLength: 2000
       required:
       - refreshToken
+    RequestApprover:
+      type: object
+      properties:
+        approver:
+          allOf:
+          - $ref: '#/components/schemas/UserReference'
+          nullable: true
+      required:
+      - approver
+    RequestStatus:
+      enum:
+      - pending
+      - approved
+      - rejected
+      - cancelled
+      type: string
     Role:
       type: object
       properties:

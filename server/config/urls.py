@@ -7,6 +7,7 @@ api_patterns: list[URLPattern | URLResolver] = [
     path("", include("crewmark.attendance.urls")),
     path("", include("crewmark.profiles.urls")),
     path("", include("crewmark.accounts.urls")),
+    path("", include("crewmark.approvals.urls")),
     path("", include("crewmark.audit.urls")),
     path("", include("crewmark.faces.urls")),
     path("", include("crewmark.reports.team.urls")),

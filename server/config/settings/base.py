@@ -119,6 +119,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "AttendanceRequestKind": "crewmark.attendance.choices.AttendanceRequestKind",
         "DayStatus": "crewmark.attendance.choices.DayStatus",
+        "LeaveRequestKind": ["leave"],
         "LeaveType": "crewmark.companies.choices.LeaveType",
         "PairState": "crewmark.attendance.choices.PairState",
         "PunchMethod": "crewmark.companies.choices.PunchMethod",

@@ -1,5 +1,6 @@
 """Who is above and below whom, as the chain stands now. Access to another user starts here."""
 
+from collections.abc import Collection
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
@@ -20,7 +21,7 @@ TEAM_IDS_SQL = """
 
 SUPERVISOR_IDS_SQL = """
     WITH RECURSIVE chain AS (
-        SELECT supervisor_id AS id FROM accounts_user WHERE id = %s
+        SELECT supervisor_id AS id FROM accounts_user WHERE id = ANY(%s)
         UNION
         SELECT member.supervisor_id FROM accounts_user member JOIN chain ON member.id = chain.id
     )
@@ -44,8 +45,18 @@ def list_visible_users(viewer: User) -> QuerySet[User]:
 
 def list_supervisors(user: User) -> list[User]:
     """Return the active users with a supervisor role above `user`, nearest first."""
-    chain = User.objects.filter(id__in=RawSQL(SUPERVISOR_IDS_SQL, [user.id]))
-    unvisited = {member.id: member for member in chain.select_related("role")}
+    return map_supervisors([user])[user.id]
+
+
+def map_supervisors(users: Collection[User]) -> dict[UUID, list[User]]:
+    """Return `list_supervisors` per user id, in one query."""
+    chains = User.objects.filter(id__in=RawSQL(SUPERVISOR_IDS_SQL, [[user.id for user in users]]))
+    members_by_id = {member.id: member for member in chains.select_related("role")}
+    return {user.id: _walk_chain(user, members_by_id) for user in users}
+
+
+def _walk_chain(user: User, members_by_id: dict[UUID, User]) -> list[User]:
+    unvisited = dict(members_by_id)
     supervisors = []
     while user.supervisor_id is not None and user.supervisor_id in unvisited:
         user = unvisited.pop(user.supervisor_id)

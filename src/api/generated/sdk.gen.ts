@@ -2,8 +2,8 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CheckHealthData, CheckHealthErrors, CheckHealthResponses, CreatePunchData, CreatePunchErrors, CreatePunchResponses, DeleteFaceEnrolmentData, DeleteFaceEnrolmentErrors, DeleteFaceEnrolmentResponses, EnrolFaceData, EnrolFaceErrors, EnrolFaceResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetPunchData, GetPunchErrors, GetPunchPhotoData, GetPunchPhotoErrors, GetPunchPhotoResponses, GetPunchResponses, GetTodayData, GetTodayErrors, GetTodayResponses, GetUnreadNotificationCountData, GetUnreadNotificationCountErrors, GetUnreadNotificationCountResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListDirectReportsData, ListDirectReportsErrors, ListDirectReportsResponses, ListMemberDaysData, ListMemberDaysErrors, ListMemberDaysResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOwnAssignmentsData, ListOwnAssignmentsErrors, ListOwnAssignmentsResponses, ListOwnDaysData, ListOwnDaysErrors, ListOwnDaysResponses, ListPunchesData, ListPunchesErrors, ListPunchesResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RefreshAccessTokenData, RefreshAccessTokenErrors, RefreshAccessTokenResponses, ResolveCompanyData, ResolveCompanyErrors, ResolveCompanyResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, UpdatePreferencesData, UpdatePreferencesErrors, UpdatePreferencesResponses } from './types.gen';
-import { zChangePasswordResponse, zCheckHealthResponse, zCreatePunchResponse, zDeleteFaceEnrolmentResponse, zEnrolFaceResponse, zGetProfileResponse, zGetPunchPhotoResponse, zGetPunchResponse, zGetTodayResponse, zGetUnreadNotificationCountResponse, zListAuditEntriesResponse, zListDirectReportsResponse, zListMemberDaysResponse, zListNotificationsResponse, zListOwnAssignmentsResponse, zListOwnDaysResponse, zListPunchesResponse, zMarkNotificationsReadResponse, zRefreshAccessTokenResponse, zResolveCompanyResponse, zSignInResponse, zSignOutResponse, zUpdatePreferencesResponse } from './zod.gen';
+import type { AcceptDelayedPunchesData, AcceptDelayedPunchesErrors, AcceptDelayedPunchesResponses, CancelRequestData, CancelRequestErrors, CancelRequestResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CheckHealthData, CheckHealthErrors, CheckHealthResponses, CreateAttendanceRequestData, CreateAttendanceRequestErrors, CreateAttendanceRequestResponses, CreateLeaveRequestData, CreateLeaveRequestErrors, CreateLeaveRequestResponses, CreatePunchData, CreatePunchErrors, CreatePunchResponses, DecideRequestData, DecideRequestErrors, DecideRequestResponses, DeleteFaceEnrolmentData, DeleteFaceEnrolmentErrors, DeleteFaceEnrolmentResponses, EnrolFaceData, EnrolFaceErrors, EnrolFaceResponses, GetApprovalCountsData, GetApprovalCountsErrors, GetApprovalCountsResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetPunchData, GetPunchErrors, GetPunchPhotoData, GetPunchPhotoErrors, GetPunchPhotoResponses, GetPunchResponses, GetPunchReviewData, GetPunchReviewErrors, GetPunchReviewResponses, GetRequestApproverData, GetRequestApproverErrors, GetRequestApproverResponses, GetRequestData, GetRequestErrors, GetRequestResponses, GetTodayData, GetTodayErrors, GetTodayResponses, GetUnreadNotificationCountData, GetUnreadNotificationCountErrors, GetUnreadNotificationCountResponses, ListApprovalsData, ListApprovalsErrors, ListApprovalsResponses, ListAttendanceRequestsData, ListAttendanceRequestsErrors, ListAttendanceRequestsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListDirectReportsData, ListDirectReportsErrors, ListDirectReportsResponses, ListFlaggedPunchesData, ListFlaggedPunchesErrors, ListFlaggedPunchesResponses, ListLeaveBalancesData, ListLeaveBalancesErrors, ListLeaveBalancesResponses, ListLeaveRequestsData, ListLeaveRequestsErrors, ListLeaveRequestsResponses, ListMemberDaysData, ListMemberDaysErrors, ListMemberDaysResponses, ListMissedOutsData, ListMissedOutsErrors, ListMissedOutsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOwnAssignmentsData, ListOwnAssignmentsErrors, ListOwnAssignmentsResponses, ListOwnDaysData, ListOwnDaysErrors, ListOwnDaysResponses, ListPunchesData, ListPunchesErrors, ListPunchesResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, PreviewLeaveRequestData, PreviewLeaveRequestErrors, PreviewLeaveRequestResponses, RefreshAccessTokenData, RefreshAccessTokenErrors, RefreshAccessTokenResponses, ResolveCompanyData, ResolveCompanyErrors, ResolveCompanyResponses, ReviewPunchData, ReviewPunchErrors, ReviewPunchResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, UpdatePreferencesData, UpdatePreferencesErrors, UpdatePreferencesResponses } from './types.gen';
+import { zAcceptDelayedPunchesResponse, zCancelRequestResponse, zChangePasswordResponse, zCheckHealthResponse, zCreateAttendanceRequestResponse, zCreateLeaveRequestResponse, zCreatePunchResponse, zDecideRequestResponse, zDeleteFaceEnrolmentResponse, zEnrolFaceResponse, zGetApprovalCountsResponse, zGetProfileResponse, zGetPunchPhotoResponse, zGetPunchResponse, zGetPunchReviewResponse, zGetRequestApproverResponse, zGetRequestResponse, zGetTodayResponse, zGetUnreadNotificationCountResponse, zListApprovalsResponse, zListAttendanceRequestsResponse, zListAuditEntriesResponse, zListDirectReportsResponse, zListFlaggedPunchesResponse, zListLeaveBalancesResponse, zListLeaveRequestsResponse, zListMemberDaysResponse, zListMissedOutsResponse, zListNotificationsResponse, zListOwnAssignmentsResponse, zListOwnDaysResponse, zListPunchesResponse, zMarkNotificationsReadResponse, zPreviewLeaveRequestResponse, zRefreshAccessTokenResponse, zResolveCompanyResponse, zReviewPunchResponse, zSignInResponse, zSignOutResponse, zUpdatePreferencesResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -18,6 +18,61 @@ export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends 
      */
     meta?: Record<string, unknown>;
 };
+
+export const listApprovals = <ThrowOnError extends boolean = true>(options?: Options<ListApprovalsData, ThrowOnError>) => (options?.client ?? client).get<ListApprovalsResponses, ListApprovalsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListApprovalsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/approvals',
+    ...options
+});
+
+export const getApprovalCounts = <ThrowOnError extends boolean = true>(options?: Options<GetApprovalCountsData, ThrowOnError>) => (options?.client ?? client).get<GetApprovalCountsResponses, GetApprovalCountsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetApprovalCountsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/approvals/counts',
+    ...options
+});
+
+export const listFlaggedPunches = <ThrowOnError extends boolean = true>(options?: Options<ListFlaggedPunchesData, ThrowOnError>) => (options?.client ?? client).get<ListFlaggedPunchesResponses, ListFlaggedPunchesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListFlaggedPunchesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/approvals/punches',
+    ...options
+});
+
+/**
+ * Accept every punch of the caller's team whose only flag is `delayed_sync`.
+ */
+export const acceptDelayedPunches = <ThrowOnError extends boolean = true>(options?: Options<AcceptDelayedPunchesData, ThrowOnError>) => (options?.client ?? client).post<AcceptDelayedPunchesResponses, AcceptDelayedPunchesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zAcceptDelayedPunchesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/approvals/punches/accept-delayed',
+    ...options
+});
+
+export const listAttendanceRequests = <ThrowOnError extends boolean = true>(options?: Options<ListAttendanceRequestsData, ThrowOnError>) => (options?.client ?? client).get<ListAttendanceRequestsResponses, ListAttendanceRequestsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListAttendanceRequestsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/attendance-requests',
+    ...options
+});
+
+export const createAttendanceRequest = <ThrowOnError extends boolean = true>(options: Options<CreateAttendanceRequestData, ThrowOnError>) => (options.client ?? client).post<CreateAttendanceRequestResponses, CreateAttendanceRequestErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateAttendanceRequestResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/attendance-requests',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
 
 export const listAuditEntries = <ThrowOnError extends boolean = true>(options?: Options<ListAuditEntriesData, ThrowOnError>) => (options?.client ?? client).get<ListAuditEntriesResponses, ListAuditEntriesErrors, ThrowOnError>({
     responseType: 'json',
@@ -111,6 +166,45 @@ export const enrolFace = <ThrowOnError extends boolean = true>(options: Options<
 export const checkHealth = <ThrowOnError extends boolean = true>(options?: Options<CheckHealthData, ThrowOnError>) => (options?.client ?? client).get<CheckHealthResponses, CheckHealthErrors, ThrowOnError>({
     responseValidator: async (data) => await zCheckHealthResponse.parseAsync(data),
     url: '/api/v1/health',
+    ...options
+});
+
+export const listLeaveBalances = <ThrowOnError extends boolean = true>(options?: Options<ListLeaveBalancesData, ThrowOnError>) => (options?.client ?? client).get<ListLeaveBalancesResponses, ListLeaveBalancesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListLeaveBalancesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/leave-balances',
+    ...options
+});
+
+export const listLeaveRequests = <ThrowOnError extends boolean = true>(options?: Options<ListLeaveRequestsData, ThrowOnError>) => (options?.client ?? client).get<ListLeaveRequestsResponses, ListLeaveRequestsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListLeaveRequestsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/leave-requests',
+    ...options
+});
+
+export const createLeaveRequest = <ThrowOnError extends boolean = true>(options: Options<CreateLeaveRequestData, ThrowOnError>) => (options.client ?? client).post<CreateLeaveRequestResponses, CreateLeaveRequestErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateLeaveRequestResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/leave-requests',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Count the days that a request would use, without filing it.
+ */
+export const previewLeaveRequest = <ThrowOnError extends boolean = true>(options: Options<PreviewLeaveRequestData, ThrowOnError>) => (options.client ?? client).get<PreviewLeaveRequestResponses, PreviewLeaveRequestErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zPreviewLeaveRequestResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/leave-requests/preview',
     ...options
 });
 
@@ -225,6 +319,68 @@ export const getPunchPhoto = <ThrowOnError extends boolean = true>(options: Opti
     ...options
 });
 
+/**
+ * Return the punch with the decisions that the caller may make on it.
+ */
+export const getPunchReview = <ThrowOnError extends boolean = true>(options: Options<GetPunchReviewData, ThrowOnError>) => (options.client ?? client).get<GetPunchReviewResponses, GetPunchReviewErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetPunchReviewResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/punches/{punchId}/review',
+    ...options
+});
+
+export const reviewPunch = <ThrowOnError extends boolean = true>(options: Options<ReviewPunchData, ThrowOnError>) => (options.client ?? client).post<ReviewPunchResponses, ReviewPunchErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zReviewPunchResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/punches/{punchId}/review',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const getRequest = <ThrowOnError extends boolean = true>(options: Options<GetRequestData, ThrowOnError>) => (options.client ?? client).get<GetRequestResponses, GetRequestErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetRequestResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/requests/{requestId}',
+    ...options
+});
+
+export const cancelRequest = <ThrowOnError extends boolean = true>(options: Options<CancelRequestData, ThrowOnError>) => (options.client ?? client).post<CancelRequestResponses, CancelRequestErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCancelRequestResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/requests/{requestId}/cancel',
+    ...options
+});
+
+export const decideRequest = <ThrowOnError extends boolean = true>(options: Options<DecideRequestData, ThrowOnError>) => (options.client ?? client).post<DecideRequestResponses, DecideRequestErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zDecideRequestResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/requests/{requestId}/decision',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Name the supervisor to whom a request would go if the caller filed it now.
+ */
+export const getRequestApprover = <ThrowOnError extends boolean = true>(options?: Options<GetRequestApproverData, ThrowOnError>) => (options?.client ?? client).get<GetRequestApproverResponses, GetRequestApproverErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetRequestApproverResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/requests/approver',
+    ...options
+});
+
 export const listDirectReports = <ThrowOnError extends boolean = true>(options?: Options<ListDirectReportsData, ThrowOnError>) => (options?.client ?? client).get<ListDirectReportsResponses, ListDirectReportsErrors, ThrowOnError>({
     responseType: 'json',
     responseValidator: async (data) => await zListDirectReportsResponse.parseAsync(data),
@@ -238,5 +394,16 @@ export const listMemberDays = <ThrowOnError extends boolean = true>(options: Opt
     responseValidator: async (data) => await zListMemberDaysResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/api/v1/team/members/{userId}/days',
+    ...options
+});
+
+/**
+ * List the team's unclosed pairs of the last 31 days that need a correction.
+ */
+export const listMissedOuts = <ThrowOnError extends boolean = true>(options?: Options<ListMissedOutsData, ThrowOnError>) => (options?.client ?? client).get<ListMissedOutsResponses, ListMissedOutsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListMissedOutsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/api/v1/team/missed-outs',
     ...options
 });

@@ -4,14 +4,105 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
+export type AcceptedPunchCount = {
+    acceptedCount: number;
+};
+
 export type AccessToken = {
     token: string;
+};
+
+export type AllowanceImpact = {
+    year: number;
+    allowanceDayCount: number;
+    /**
+     * After approval. Can be negative.
+     */
+    remainingDayCount: number;
+};
+
+export type AnyRequest = LeaveRequest | AttendanceRequest;
+
+export type ApprovalCounts = {
+    total: number;
+    leave: number;
+    correction: number;
+    overtime: number;
+    punch: number;
+    /**
+     * The part of `punch` whose only flag is `delayed_sync`.
+     */
+    delayedPunch: number;
 };
 
 export type Assignment = {
     from: string;
     to: string | null;
     project: Project;
+};
+
+export type AttendanceRequest = {
+    id: string;
+    userId: string;
+    userName: string;
+    filedBy: string;
+    filedByName: string;
+    createdAt: string;
+    reason: string;
+    status: RequestStatus;
+    /**
+     * Who decided or cancelled it.
+     */
+    decidedBy: string | null;
+    decidedByName: string | null;
+    decidedAt: string | null;
+    comment: string | null;
+    /**
+     * While pending, the nearest supervisor who may approve it.
+     */
+    approver: UserReference | null;
+    canApprove: boolean;
+    canReject: boolean;
+    canCancel: boolean;
+    kind: AttendanceRequestKind;
+    date: string;
+    inAt: string | null;
+    outAt: string | null;
+    projectId: string | null;
+    projectName: string | null;
+    hours: number | null;
+    /**
+     * The length of the corrected pair or the overtime.
+     */
+    requestedMinutes: number;
+    /**
+     * As recorded on `date` now.
+     */
+    workedMinutes: number;
+    /**
+     * For a pending correction: `date`, then other dates that it changes.
+     */
+    hoursChanges: Array<HoursChange>;
+};
+
+export type AttendanceRequestKind = 'correction' | 'overtime';
+
+export type AttendanceSubmissionRequest = {
+    /**
+     * A team member. Default: the caller.
+     */
+    userId?: string;
+    /**
+     * Repeating it returns the stored request.
+     */
+    id?: string;
+    reason?: string;
+    kind: AttendanceRequestKind;
+    date: string;
+    inAt?: string | null;
+    outAt?: string | null;
+    projectId?: string | null;
+    hours?: number | null;
 };
 
 export type AuditEntry = {
@@ -74,6 +165,13 @@ export type DayWindow = {
     graceMinutes: number;
 };
 
+export type Decision = 'approved' | 'rejected';
+
+export type DecisionSubmissionRequest = {
+    decision: Decision;
+    comment?: string | null;
+};
+
 export type DirectReport = {
     id: string;
     displayName: string;
@@ -122,7 +220,83 @@ export type Holiday = {
     name: string;
 };
 
+export type HoursChange = {
+    date: string;
+    minutesBefore: number;
+    minutesAfter: number;
+};
+
 export type Language = 'en' | 'hi' | 'bn' | 'es';
+
+export type LeaveBalance = {
+    type: LeaveType;
+    year: number;
+    usedDayCount: number;
+    allowanceDayCount: number | null;
+};
+
+export type LeavePreview = {
+    dayCount: number;
+    allowanceImpacts: Array<AllowanceImpact>;
+    overlapsApprovedLeave: boolean;
+};
+
+export type LeaveRequest = {
+    id: string;
+    userId: string;
+    userName: string;
+    filedBy: string;
+    filedByName: string;
+    createdAt: string;
+    reason: string;
+    status: RequestStatus;
+    /**
+     * Who decided or cancelled it.
+     */
+    decidedBy: string | null;
+    decidedByName: string | null;
+    decidedAt: string | null;
+    comment: string | null;
+    /**
+     * While pending, the nearest supervisor who may approve it.
+     */
+    approver: UserReference | null;
+    canApprove: boolean;
+    canReject: boolean;
+    canCancel: boolean;
+    kind: LeaveRequestKind;
+    type: LeaveType;
+    start: string;
+    end: string;
+    halfDay: boolean;
+    dayCount: number;
+    /**
+     * Only while pending.
+     */
+    allowanceImpacts: Array<AllowanceImpact>;
+    /**
+     * Only while pending, and only for a supervisor.
+     */
+    awayTeammates: Array<UserReference>;
+};
+
+export type LeaveRequestKind = 'leave';
+
+export type LeaveSubmissionRequest = {
+    /**
+     * A team member. Default: the caller.
+     */
+    userId?: string;
+    /**
+     * Repeating it returns the stored request.
+     */
+    id?: string;
+    reason?: string;
+    type: LeaveType;
+    start: string;
+    end: string;
+    halfDay?: boolean;
+};
 
 export type LeaveType = 'annual' | 'sick' | 'unpaid' | 'other';
 
@@ -158,6 +332,12 @@ export type MessageParams = {
     comment?: string;
 };
 
+export type MissedOut = {
+    userId: string;
+    userName: string;
+    pair: Pair;
+};
+
 export type Notification = {
     id: string;
     userId: string;
@@ -189,8 +369,28 @@ export type OwnUser = {
     approvalUpdatesEnabled: boolean;
 };
 
+export type PaginatedAnyRequestList = {
+    results: Array<AnyRequest>;
+    next: string | null;
+};
+
+export type PaginatedAttendanceRequestList = {
+    results: Array<AttendanceRequest>;
+    next: string | null;
+};
+
 export type PaginatedAuditEntryList = {
     results: Array<AuditEntry>;
+    next: string | null;
+};
+
+export type PaginatedLeaveRequestList = {
+    results: Array<LeaveRequest>;
+    next: string | null;
+};
+
+export type PaginatedMissedOutList = {
+    results: Array<MissedOut>;
     next: string | null;
 };
 
@@ -201,6 +401,11 @@ export type PaginatedNotificationList = {
 
 export type PaginatedPunchList = {
     results: Array<Punch>;
+    next: string | null;
+};
+
+export type PaginatedPunchReviewList = {
+    results: Array<PunchReview>;
     next: string | null;
 };
 
@@ -313,6 +518,12 @@ export type PunchRefusal = {
     punch: Punch;
 };
 
+export type PunchReview = {
+    punch: Punch;
+    canApprove: boolean;
+    canReject: boolean;
+};
+
 export type PunchState = 'not_started' | 'checked_in' | 'checked_out';
 
 export type PunchSubmissionRequest = {
@@ -342,6 +553,12 @@ export type PunchType = 'in' | 'out';
 export type RefreshTokenRequest = {
     refreshToken: string;
 };
+
+export type RequestApprover = {
+    approver: UserReference | null;
+};
+
+export type RequestStatus = 'pending' | 'approved' | 'rejected' | 'cancelled';
 
 export type Role = {
     id: string;
@@ -473,8 +690,24 @@ export type DirectReportWritable = {
     latestPair: PairWritable | null;
 };
 
+export type MissedOutWritable = {
+    userId: string;
+    userName: string;
+    pair: PairWritable;
+};
+
+export type PaginatedMissedOutListWritable = {
+    results: Array<MissedOutWritable>;
+    next: string | null;
+};
+
 export type PaginatedPunchListWritable = {
     results: Array<PunchWritable>;
+    next: string | null;
+};
+
+export type PaginatedPunchReviewListWritable = {
+    results: Array<PunchReviewWritable>;
     next: string | null;
 };
 
@@ -532,6 +765,12 @@ export type PunchRefusalWritable = {
     punch: PunchWritable;
 };
 
+export type PunchReviewWritable = {
+    punch: PunchWritable;
+    canApprove: boolean;
+    canReject: boolean;
+};
+
 /**
  * Today's summary, its punches, and a missed out that the next "in" should confirm.
  */
@@ -556,6 +795,172 @@ export type TodayWritable = {
     allowsAnyTime: boolean;
     windows: Array<DayWindow>;
 };
+
+export type ListApprovalsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        kind?: 'leave' | 'correction' | 'overtime';
+        /**
+         * Starts at 1.
+         */
+        page?: number;
+        /**
+         * Defaults to 50 and is capped at 200.
+         */
+        pageSize?: number;
+    };
+    url: '/api/v1/approvals';
+};
+
+export type ListApprovalsErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type ListApprovalsError = ListApprovalsErrors[keyof ListApprovalsErrors];
+
+export type ListApprovalsResponses = {
+    200: PaginatedAnyRequestList;
+};
+
+export type ListApprovalsResponse = ListApprovalsResponses[keyof ListApprovalsResponses];
+
+export type GetApprovalCountsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/api/v1/approvals/counts';
+};
+
+export type GetApprovalCountsErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type GetApprovalCountsError = GetApprovalCountsErrors[keyof GetApprovalCountsErrors];
+
+export type GetApprovalCountsResponses = {
+    200: ApprovalCounts;
+};
+
+export type GetApprovalCountsResponse = GetApprovalCountsResponses[keyof GetApprovalCountsResponses];
+
+export type ListFlaggedPunchesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Starts at 1.
+         */
+        page?: number;
+        /**
+         * Defaults to 50 and is capped at 200.
+         */
+        pageSize?: number;
+    };
+    url: '/api/v1/approvals/punches';
+};
+
+export type ListFlaggedPunchesErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type ListFlaggedPunchesError = ListFlaggedPunchesErrors[keyof ListFlaggedPunchesErrors];
+
+export type ListFlaggedPunchesResponses = {
+    200: PaginatedPunchReviewList;
+};
+
+export type ListFlaggedPunchesResponse = ListFlaggedPunchesResponses[keyof ListFlaggedPunchesResponses];
+
+export type AcceptDelayedPunchesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/api/v1/approvals/punches/accept-delayed';
+};
+
+export type AcceptDelayedPunchesErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type AcceptDelayedPunchesError = AcceptDelayedPunchesErrors[keyof AcceptDelayedPunchesErrors];
+
+export type AcceptDelayedPunchesResponses = {
+    200: AcceptedPunchCount;
+};
+
+export type AcceptDelayedPunchesResponse = AcceptDelayedPunchesResponses[keyof AcceptDelayedPunchesResponses];
+
+export type ListAttendanceRequestsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Starts at 1.
+         */
+        page?: number;
+        /**
+         * Defaults to 50 and is capped at 200.
+         */
+        pageSize?: number;
+        status?: 'pending' | 'approved' | 'rejected' | 'cancelled';
+        /**
+         * A team member. Default: the caller.
+         */
+        userId?: string;
+    };
+    url: '/api/v1/attendance-requests';
+};
+
+export type ListAttendanceRequestsErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type ListAttendanceRequestsError = ListAttendanceRequestsErrors[keyof ListAttendanceRequestsErrors];
+
+export type ListAttendanceRequestsResponses = {
+    200: PaginatedAttendanceRequestList;
+};
+
+export type ListAttendanceRequestsResponse = ListAttendanceRequestsResponses[keyof ListAttendanceRequestsResponses];
+
+export type CreateAttendanceRequestData = {
+    body: AttendanceSubmissionRequest;
+    path?: never;
+    query?: never;
+    url: '/api/v1/attendance-requests';
+};
+
+export type CreateAttendanceRequestErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type CreateAttendanceRequestError = CreateAttendanceRequestErrors[keyof CreateAttendanceRequestErrors];
+
+export type CreateAttendanceRequestResponses = {
+    200: AttendanceRequest;
+    201: AttendanceRequest;
+};
+
+export type CreateAttendanceRequestResponse = CreateAttendanceRequestResponses[keyof CreateAttendanceRequestResponses];
 
 export type ListAuditEntriesData = {
     body?: never;
@@ -777,6 +1182,124 @@ export type CheckHealthResponses = {
 };
 
 export type CheckHealthResponse = CheckHealthResponses[keyof CheckHealthResponses];
+
+export type ListLeaveBalancesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * A team member. Default: the caller.
+         */
+        userId?: string;
+        year?: number;
+    };
+    url: '/api/v1/leave-balances';
+};
+
+export type ListLeaveBalancesErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type ListLeaveBalancesError = ListLeaveBalancesErrors[keyof ListLeaveBalancesErrors];
+
+export type ListLeaveBalancesResponses = {
+    200: Array<LeaveBalance>;
+};
+
+export type ListLeaveBalancesResponse = ListLeaveBalancesResponses[keyof ListLeaveBalancesResponses];
+
+export type ListLeaveRequestsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Starts at 1.
+         */
+        page?: number;
+        /**
+         * Defaults to 50 and is capped at 200.
+         */
+        pageSize?: number;
+        status?: 'pending' | 'approved' | 'rejected' | 'cancelled';
+        /**
+         * A team member. Default: the caller.
+         */
+        userId?: string;
+    };
+    url: '/api/v1/leave-requests';
+};
+
+export type ListLeaveRequestsErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type ListLeaveRequestsError = ListLeaveRequestsErrors[keyof ListLeaveRequestsErrors];
+
+export type ListLeaveRequestsResponses = {
+    200: PaginatedLeaveRequestList;
+};
+
+export type ListLeaveRequestsResponse = ListLeaveRequestsResponses[keyof ListLeaveRequestsResponses];
+
+export type CreateLeaveRequestData = {
+    body: LeaveSubmissionRequest;
+    path?: never;
+    query?: never;
+    url: '/api/v1/leave-requests';
+};
+
+export type CreateLeaveRequestErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type CreateLeaveRequestError = CreateLeaveRequestErrors[keyof CreateLeaveRequestErrors];
+
+export type CreateLeaveRequestResponses = {
+    200: LeaveRequest;
+    201: LeaveRequest;
+};
+
+export type CreateLeaveRequestResponse = CreateLeaveRequestResponses[keyof CreateLeaveRequestResponses];
+
+export type PreviewLeaveRequestData = {
+    body?: never;
+    path?: never;
+    query: {
+        end: string;
+        halfDay?: boolean;
+        start: string;
+        type: 'annual' | 'sick' | 'unpaid' | 'other';
+        /**
+         * A team member. Default: the caller.
+         */
+        userId?: string;
+    };
+    url: '/api/v1/leave-requests/preview';
+};
+
+export type PreviewLeaveRequestErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type PreviewLeaveRequestError = PreviewLeaveRequestErrors[keyof PreviewLeaveRequestErrors];
+
+export type PreviewLeaveRequestResponses = {
+    200: LeavePreview;
+};
+
+export type PreviewLeaveRequestResponse = PreviewLeaveRequestResponses[keyof PreviewLeaveRequestResponses];
 
 export type GetProfileData = {
     body?: never;
@@ -1075,6 +1598,153 @@ export type GetPunchPhotoResponses = {
 
 export type GetPunchPhotoResponse = GetPunchPhotoResponses[keyof GetPunchPhotoResponses];
 
+export type GetPunchReviewData = {
+    body?: never;
+    path: {
+        punchId: string;
+    };
+    query?: never;
+    url: '/api/v1/punches/{punchId}/review';
+};
+
+export type GetPunchReviewErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type GetPunchReviewError = GetPunchReviewErrors[keyof GetPunchReviewErrors];
+
+export type GetPunchReviewResponses = {
+    200: PunchReview;
+};
+
+export type GetPunchReviewResponse = GetPunchReviewResponses[keyof GetPunchReviewResponses];
+
+export type ReviewPunchData = {
+    body: DecisionSubmissionRequest;
+    path: {
+        punchId: string;
+    };
+    query?: never;
+    url: '/api/v1/punches/{punchId}/review';
+};
+
+export type ReviewPunchErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type ReviewPunchError = ReviewPunchErrors[keyof ReviewPunchErrors];
+
+export type ReviewPunchResponses = {
+    200: Punch;
+};
+
+export type ReviewPunchResponse = ReviewPunchResponses[keyof ReviewPunchResponses];
+
+export type GetRequestData = {
+    body?: never;
+    path: {
+        requestId: string;
+    };
+    query?: never;
+    url: '/api/v1/requests/{requestId}';
+};
+
+export type GetRequestErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type GetRequestError = GetRequestErrors[keyof GetRequestErrors];
+
+export type GetRequestResponses = {
+    200: AnyRequest;
+};
+
+export type GetRequestResponse = GetRequestResponses[keyof GetRequestResponses];
+
+export type CancelRequestData = {
+    body?: never;
+    path: {
+        requestId: string;
+    };
+    query?: never;
+    url: '/api/v1/requests/{requestId}/cancel';
+};
+
+export type CancelRequestErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type CancelRequestError = CancelRequestErrors[keyof CancelRequestErrors];
+
+export type CancelRequestResponses = {
+    200: AnyRequest;
+};
+
+export type CancelRequestResponse = CancelRequestResponses[keyof CancelRequestResponses];
+
+export type DecideRequestData = {
+    body: DecisionSubmissionRequest;
+    path: {
+        requestId: string;
+    };
+    query?: never;
+    url: '/api/v1/requests/{requestId}/decision';
+};
+
+export type DecideRequestErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type DecideRequestError = DecideRequestErrors[keyof DecideRequestErrors];
+
+export type DecideRequestResponses = {
+    200: AnyRequest;
+};
+
+export type DecideRequestResponse = DecideRequestResponses[keyof DecideRequestResponses];
+
+export type GetRequestApproverData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * A team member. Default: the caller.
+         */
+        userId?: string;
+    };
+    url: '/api/v1/requests/approver';
+};
+
+export type GetRequestApproverErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type GetRequestApproverError = GetRequestApproverErrors[keyof GetRequestApproverErrors];
+
+export type GetRequestApproverResponses = {
+    200: RequestApprover;
+};
+
+export type GetRequestApproverResponse = GetRequestApproverResponses[keyof GetRequestApproverResponses];
+
 export type ListDirectReportsData = {
     body?: never;
     path?: never;
@@ -1123,3 +1793,34 @@ export type ListMemberDaysResponses = {
 };
 
 export type ListMemberDaysResponse = ListMemberDaysResponses[keyof ListMemberDaysResponses];
+
+export type ListMissedOutsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Starts at 1.
+         */
+        page?: number;
+        /**
+         * Defaults to 50 and is capped at 200.
+         */
+        pageSize?: number;
+    };
+    url: '/api/v1/team/missed-outs';
+};
+
+export type ListMissedOutsErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type ListMissedOutsError = ListMissedOutsErrors[keyof ListMissedOutsErrors];
+
+export type ListMissedOutsResponses = {
+    200: PaginatedMissedOutList;
+};
+
+export type ListMissedOutsResponse = ListMissedOutsResponses[keyof ListMissedOutsResponses];

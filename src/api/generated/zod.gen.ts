@@ -2,8 +2,41 @@
 
 import * as z from 'zod';
 
+export const zAcceptedPunchCount = z.object({
+    acceptedCount: z.int()
+});
+
 export const zAccessToken = z.object({
     token: z.string()
+});
+
+export const zAllowanceImpact = z.object({
+    year: z.int(),
+    allowanceDayCount: z.number(),
+    remainingDayCount: z.number()
+});
+
+export const zApprovalCounts = z.object({
+    total: z.int(),
+    leave: z.int(),
+    correction: z.int(),
+    overtime: z.int(),
+    punch: z.int(),
+    delayedPunch: z.int()
+});
+
+export const zAttendanceRequestKind = z.enum(['correction', 'overtime']);
+
+export const zAttendanceSubmissionRequest = z.object({
+    userId: z.uuid().optional(),
+    id: z.uuid().optional(),
+    reason: z.string().max(500).optional().default(''),
+    kind: zAttendanceRequestKind,
+    date: z.iso.date(),
+    inAt: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/).nullish(),
+    outAt: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/).nullish(),
+    projectId: z.uuid().nullish(),
+    hours: z.number().gte(0.01).lte(16).nullish()
 });
 
 export const zAuditEntry = z.object({
@@ -48,6 +81,13 @@ export const zDayWindow = z.object({
     graceMinutes: z.int()
 });
 
+export const zDecision = z.enum(['approved', 'rejected']);
+
+export const zDecisionSubmissionRequest = z.object({
+    decision: zDecision,
+    comment: z.string().max(500).nullish()
+});
+
 export const zFaceCapturesRequest = z.object({
     front: z.string(),
     left: z.string(),
@@ -70,6 +110,12 @@ export const zHoliday = z.object({
     name: z.string()
 });
 
+export const zHoursChange = z.object({
+    date: z.iso.date(),
+    minutesBefore: z.int(),
+    minutesAfter: z.int()
+});
+
 export const zLanguage = z.enum([
     'en',
     'hi',
@@ -77,12 +123,37 @@ export const zLanguage = z.enum([
     'es'
 ]);
 
+export const zLeavePreview = z.object({
+    dayCount: z.number(),
+    allowanceImpacts: z.array(zAllowanceImpact),
+    overlapsApprovedLeave: z.boolean()
+});
+
+export const zLeaveRequestKind = z.enum(['leave']);
+
 export const zLeaveType = z.enum([
     'annual',
     'sick',
     'unpaid',
     'other'
 ]);
+
+export const zLeaveBalance = z.object({
+    type: zLeaveType,
+    year: z.int(),
+    usedDayCount: z.number(),
+    allowanceDayCount: z.number().nullable()
+});
+
+export const zLeaveSubmissionRequest = z.object({
+    userId: z.uuid().optional(),
+    id: z.uuid().optional(),
+    reason: z.string().max(500).optional().default(''),
+    type: zLeaveType,
+    start: z.iso.date(),
+    end: z.iso.date(),
+    halfDay: z.boolean().optional().default(false)
+});
 
 export const zMarkReadRequest = z.object({
     ids: z.array(z.uuid()).max(1000).optional()
@@ -147,6 +218,17 @@ export const zPair = z.object({
     projectName: z.string(),
     siteId: z.uuid().nullable(),
     siteName: z.string().nullable()
+});
+
+export const zMissedOut = z.object({
+    userId: z.uuid(),
+    userName: z.string(),
+    pair: zPair
+});
+
+export const zPaginatedMissedOutList = z.object({
+    results: z.array(zMissedOut),
+    next: z.string().nullable()
 });
 
 export const zPasswordChangeRequest = z.object({
@@ -262,6 +344,17 @@ export const zPunchRefusal = z.object({
     punch: zPunch
 });
 
+export const zPunchReview = z.object({
+    punch: zPunch,
+    canApprove: z.boolean(),
+    canReject: z.boolean()
+});
+
+export const zPaginatedPunchReviewList = z.object({
+    results: z.array(zPunchReview),
+    next: z.string().nullable()
+});
+
 export const zPunchSubmissionRequest = z.object({
     id: z.uuid(),
     type: zPunchType,
@@ -284,6 +377,13 @@ export const zPunchSubmissionRequest = z.object({
 export const zRefreshTokenRequest = z.object({
     refreshToken: z.string().min(1).max(2000)
 });
+
+export const zRequestStatus = z.enum([
+    'pending',
+    'approved',
+    'rejected',
+    'cancelled'
+]);
 
 export const zRole = z.object({
     id: z.uuid(),
@@ -356,6 +456,86 @@ export const zUnreadCount = z.object({
 export const zUserReference = z.object({
     id: z.uuid(),
     displayName: z.string()
+});
+
+export const zAttendanceRequest = z.object({
+    id: z.uuid(),
+    userId: z.uuid(),
+    userName: z.string(),
+    filedBy: z.uuid(),
+    filedByName: z.string(),
+    createdAt: z.iso.datetime({ offset: true }),
+    reason: z.string(),
+    status: zRequestStatus,
+    decidedBy: z.uuid().nullable(),
+    decidedByName: z.string().nullable(),
+    decidedAt: z.iso.datetime({ offset: true }).nullable(),
+    comment: z.string().nullable(),
+    approver: zUserReference.nullable(),
+    canApprove: z.boolean(),
+    canReject: z.boolean(),
+    canCancel: z.boolean(),
+    kind: zAttendanceRequestKind,
+    date: z.iso.date(),
+    inAt: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/).nullable(),
+    outAt: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/).nullable(),
+    projectId: z.uuid().nullable(),
+    projectName: z.string().nullable(),
+    hours: z.number().nullable(),
+    requestedMinutes: z.int(),
+    workedMinutes: z.int(),
+    hoursChanges: z.array(zHoursChange)
+});
+
+export const zLeaveRequest = z.object({
+    id: z.uuid(),
+    userId: z.uuid(),
+    userName: z.string(),
+    filedBy: z.uuid(),
+    filedByName: z.string(),
+    createdAt: z.iso.datetime({ offset: true }),
+    reason: z.string(),
+    status: zRequestStatus,
+    decidedBy: z.uuid().nullable(),
+    decidedByName: z.string().nullable(),
+    decidedAt: z.iso.datetime({ offset: true }).nullable(),
+    comment: z.string().nullable(),
+    approver: zUserReference.nullable(),
+    canApprove: z.boolean(),
+    canReject: z.boolean(),
+    canCancel: z.boolean(),
+    kind: zLeaveRequestKind,
+    type: zLeaveType,
+    start: z.iso.date(),
+    end: z.iso.date(),
+    halfDay: z.boolean(),
+    dayCount: z.number(),
+    allowanceImpacts: z.array(zAllowanceImpact),
+    awayTeammates: z.array(zUserReference)
+});
+
+export const zAnyRequest = z.union([
+    zLeaveRequest,
+    zAttendanceRequest
+]);
+
+export const zPaginatedAnyRequestList = z.object({
+    results: z.array(zAnyRequest),
+    next: z.string().nullable()
+});
+
+export const zPaginatedAttendanceRequestList = z.object({
+    results: z.array(zAttendanceRequest),
+    next: z.string().nullable()
+});
+
+export const zPaginatedLeaveRequestList = z.object({
+    results: z.array(zLeaveRequest),
+    next: z.string().nullable()
+});
+
+export const zRequestApprover = z.object({
+    approver: zUserReference.nullable()
 });
 
 export const zUserStatus = z.enum(['active', 'disabled']);
@@ -476,6 +656,17 @@ export const zDirectReportWritable = z.object({
     latestPair: zPairWritable.nullable()
 });
 
+export const zMissedOutWritable = z.object({
+    userId: z.uuid(),
+    userName: z.string(),
+    pair: zPairWritable
+});
+
+export const zPaginatedMissedOutListWritable = z.object({
+    results: z.array(zMissedOutWritable),
+    next: z.string().nullable()
+});
+
 export const zPunchWritable = z.object({
     id: z.uuid(),
     userId: z.uuid(),
@@ -519,6 +710,17 @@ export const zPunchRefusalWritable = z.object({
     punch: zPunchWritable
 });
 
+export const zPunchReviewWritable = z.object({
+    punch: zPunchWritable,
+    canApprove: z.boolean(),
+    canReject: z.boolean()
+});
+
+export const zPaginatedPunchReviewListWritable = z.object({
+    results: z.array(zPunchReviewWritable),
+    next: z.string().nullable()
+});
+
 /**
  * Today's summary, its punches, and a missed out that the next "in" should confirm.
  */
@@ -543,6 +745,18 @@ export const zTodayWritable = z.object({
     allowsAnyTime: z.boolean(),
     windows: z.array(zDayWindow)
 });
+
+export const zListApprovalsResponse = zPaginatedAnyRequestList;
+
+export const zGetApprovalCountsResponse = zApprovalCounts;
+
+export const zListFlaggedPunchesResponse = zPaginatedPunchReviewList;
+
+export const zAcceptDelayedPunchesResponse = zAcceptedPunchCount;
+
+export const zListAttendanceRequestsResponse = zPaginatedAttendanceRequestList;
+
+export const zCreateAttendanceRequestResponse = zAttendanceRequest;
 
 export const zListAuditEntriesResponse = zPaginatedAuditEntryList;
 
@@ -571,6 +785,14 @@ export const zEnrolFaceResponse = zFaceEnrolment;
  */
 export const zCheckHealthResponse = z.void();
 
+export const zListLeaveBalancesResponse = z.array(zLeaveBalance);
+
+export const zListLeaveRequestsResponse = zPaginatedLeaveRequestList;
+
+export const zCreateLeaveRequestResponse = zLeaveRequest;
+
+export const zPreviewLeaveRequestResponse = zLeavePreview;
+
 export const zGetProfileResponse = zProfile;
 
 export const zUpdatePreferencesResponse = zProfile;
@@ -598,6 +820,20 @@ export const zGetPunchResponse = zPunch;
 
 export const zGetPunchPhotoResponse = z.string();
 
+export const zGetPunchReviewResponse = zPunchReview;
+
+export const zReviewPunchResponse = zPunch;
+
+export const zGetRequestResponse = zAnyRequest;
+
+export const zCancelRequestResponse = zAnyRequest;
+
+export const zDecideRequestResponse = zAnyRequest;
+
+export const zGetRequestApproverResponse = zRequestApprover;
+
 export const zListDirectReportsResponse = z.array(zDirectReport);
 
 export const zListMemberDaysResponse = z.array(zDaySummary);
+
+export const zListMissedOutsResponse = zPaginatedMissedOutList;

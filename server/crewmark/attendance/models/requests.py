@@ -1,13 +1,29 @@
+import datetime
+from decimal import Decimal
+
+from django.contrib.postgres.constraints import ExclusionConstraint
+from django.contrib.postgres.fields import DateRangeField, DateTimeRangeField, RangeOperators
 from django.db import models
 from django.utils import timezone
 
 from crewmark.accounts.models import User
 from crewmark.attendance.choices import AttendanceRequestKind, RequestStatus
+from crewmark.attendance.rules.clock import MINUTE
+from crewmark.attendance.rules.facts import CorrectionFact, WorkLocation
 from crewmark.companies.choices import LeaveType
 from crewmark.companies.models import CompanyRecord, Project
 
 MAX_TEXT_LENGTH = 500
+MAX_LEAVE_DAY_COUNT = 366
+MIN_OVERTIME_HOURS = Decimal("0.01")
 MAX_OVERTIME_HOURS = 16
+
+LEAVE_DATE_RANGE = models.Func(
+    "start", "end", models.Value("[]"), function="DATERANGE", output_field=DateRangeField()
+)
+CORRECTION_TIME_RANGE = models.Func(
+    "starts_at", "ends_at", function="TSTZRANGE", output_field=DateTimeRangeField()
+)
 
 
 class BaseRequest(CompanyRecord):
@@ -16,6 +32,7 @@ class BaseRequest(CompanyRecord):
     created_at = models.DateTimeField(default=timezone.now)
     reason = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
     status = models.CharField(max_length=10, choices=RequestStatus, default=RequestStatus.PENDING)
+    # These also record a cancellation.
     decided_by = models.ForeignKey(User, on_delete=models.PROTECT, null=True, related_name="+")
     decided_at = models.DateTimeField(null=True)
     comment = models.CharField(max_length=MAX_TEXT_LENGTH, null=True)
@@ -23,8 +40,14 @@ class BaseRequest(CompanyRecord):
     class Meta:
         abstract = True
 
+    @property
+    def is_pending(self) -> bool:
+        return self.status == RequestStatus.PENDING
+
 
 class LeaveRequest(BaseRequest):
+    kind = "leave"
+
     type = models.CharField(max_length=10, choices=LeaveType)
     start = models.DateField()
     end = models.DateField()
@@ -40,10 +63,26 @@ class LeaveRequest(BaseRequest):
                 name="leave_half_day_single_date",
                 condition=models.Q(half_day=False) | models.Q(end=models.F("start")),
             ),
+            ExclusionConstraint(
+                name="leave_approved_no_overlap",
+                expressions=[
+                    ("user", RangeOperators.EQUAL),
+                    (LEAVE_DATE_RANGE, RangeOperators.OVERLAPS),
+                ],
+                condition=models.Q(status=RequestStatus.APPROVED),
+            ),
         ]
 
     def __str__(self) -> str:
         return f"{self.get_type_display()} leave from {self.start}"
+
+    @property
+    def start_date(self) -> datetime.date:
+        return self.start
+
+    @property
+    def end_date(self) -> datetime.date:
+        return self.end
 
 
 class AttendanceRequest(BaseRequest):
@@ -87,7 +126,41 @@ class AttendanceRequest(BaseRequest):
                     status__in=[RequestStatus.PENDING, RequestStatus.APPROVED],
                 ),
             ),
+            ExclusionConstraint(
+                name="correction_pending_no_overlap",
+                expressions=[
+                    ("user", RangeOperators.EQUAL),
+                    (CORRECTION_TIME_RANGE, RangeOperators.OVERLAPS),
+                ],
+                condition=models.Q(
+                    kind=AttendanceRequestKind.CORRECTION, status=RequestStatus.PENDING
+                ),
+            ),
         ]
 
     def __str__(self) -> str:
         return f"{self.get_kind_display()} on {self.date}"
+
+    @property
+    def start_date(self) -> datetime.date:
+        return self.date
+
+    @property
+    def end_date(self) -> datetime.date:
+        return self.date
+
+    @property
+    def minutes(self) -> int:
+        if self.hours is not None:
+            return round(self.hours * 60)
+        correction = self.build_correction_fact()
+        return (correction.out_at - correction.in_at) // MINUTE
+
+    def build_correction_fact(self) -> CorrectionFact:
+        if self.starts_at is None or self.ends_at is None or self.project is None:
+            raise ValueError(f"request_id={self.id} has kind={self.kind}, not correction")
+        location = WorkLocation(self.project.id, self.project.name)
+        return CorrectionFact(self.date, self.starts_at, self.ends_at, location)
+
+
+AnyRequest = LeaveRequest | AttendanceRequest

@@ -1,6 +1,7 @@
 from datetime import datetime, time
 
-from crewmark.attendance.rules.clock import DAY, build_instant
+from crewmark.attendance.rules.clock import DAY, build_instant, truncate_to_minute
+from crewmark.attendance.rules.pairs import Pair
 from crewmark.attendance.rules.schedule import DaySchedule
 
 
@@ -17,3 +18,10 @@ def resolve_correction_times(
         for fold in (0, 1)
     )
     return in_at, next(instant for instant in occurrences if instant > in_at)
+
+
+def can_punch_out(pair: Pair, schedule: DaySchedule, now: datetime) -> bool:
+    """Tell whether `pair` is open and its own window, if it has one, still allows an "out"."""
+    window = schedule.find_window(pair.in_at)
+    is_window_open = window is None or truncate_to_minute(now) <= window.closes_at
+    return pair.is_open_at(now) and is_window_open

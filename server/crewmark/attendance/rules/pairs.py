@@ -10,6 +10,7 @@ from crewmark.attendance.rules.clock import MINUTE, truncate_to_minute
 from crewmark.attendance.rules.facts import (
     AttendanceFacts,
     CorrectionFact,
+    CorrectionSpan,
     PunchFact,
     WorkLocation,
     get_sort_key,
@@ -65,11 +66,8 @@ def find_preceding_pair(
 
 
 def apply_correction(pairs: list[Pair], correction: CorrectionFact) -> list[Pair]:
-    kept_pairs = [
-        pair
-        for pair, next_pair in zip_longest(pairs, pairs[1:])
-        if not _is_replaced(pair, next_pair, correction)
-    ]
+    replaced_pairs = list_replaced_pairs(pairs, correction)
+    kept_pairs = [pair for pair in pairs if pair not in replaced_pairs]
     corrected_pair = Pair(
         work_date=correction.work_date,
         location=correction.location,
@@ -80,7 +78,15 @@ def apply_correction(pairs: list[Pair], correction: CorrectionFact) -> list[Pair
     return sorted([*kept_pairs, corrected_pair], key=lambda pair: pair.in_at)
 
 
-def _is_replaced(pair: Pair, next_pair: Pair | None, correction: CorrectionFact) -> bool:
+def list_replaced_pairs(pairs: list[Pair], correction: CorrectionSpan) -> list[Pair]:
+    return [
+        pair
+        for pair, next_pair in zip_longest(pairs, pairs[1:])
+        if _is_replaced(pair, next_pair, correction)
+    ]
+
+
+def _is_replaced(pair: Pair, next_pair: Pair | None, correction: CorrectionSpan) -> bool:
     if pair.out_at is None and pair.work_date != correction.work_date:
         return False
     ends_at = pair.out_at or (next_pair.in_at if next_pair else correction.out_at)
