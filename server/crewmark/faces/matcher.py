@@ -20,6 +20,7 @@ MODEL_DIGESTS = {
 }
 # Stored with each template.
 MODEL_NAME = RECOGNIZER_FILE_NAME
+EMBEDDING_SIZE = 128
 MAX_INPUT_SIDE_PX = 320
 # The detector raises an error on a narrower image, which could not hold a face anyway.
 MIN_INPUT_SIDE_PX = 33
@@ -43,10 +44,12 @@ class FaceMatcher:
         # Models that threads share return wrong results without any error.
         self._lock = threading.Lock()
 
-    def compute_embedding(self, image: Image.Image) -> Embedding | None:
+    def compute_embedding(
+        self, image: Image.Image, max_side_px: int = MAX_INPUT_SIDE_PX
+    ) -> Embedding | None:
         """Return the unit-length embedding of the largest face in `image`, if there is one."""
         small_image = image.copy()
-        small_image.thumbnail((MAX_INPUT_SIDE_PX, MAX_INPUT_SIDE_PX))
+        small_image.thumbnail((max_side_px, max_side_px))
         if min(small_image.size) < MIN_INPUT_SIDE_PX:
             return None
         pixels = cv2.cvtColor(np.asarray(small_image), cv2.COLOR_RGB2BGR)

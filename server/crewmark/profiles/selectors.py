@@ -7,6 +7,7 @@ from crewmark.accounts.models import User
 from crewmark.accounts.reporting_chain import list_supervisors
 from crewmark.companies.models import Holiday
 from crewmark.faces.models import FaceEnrolment
+from crewmark.faces.selectors import list_usable_enrolments
 
 HOLIDAY_HISTORY = timedelta(days=366)
 
@@ -25,5 +26,5 @@ def get_profile(user: User) -> Profile:
         user=user,
         approver=next(iter(list_supervisors(user)), None),
         holidays=list(Holiday.objects.filter(company=user.company, date__gte=earliest_date)),
-        face_enrolment=FaceEnrolment.objects.filter(user=user).first(),
+        face_enrolment=list_usable_enrolments().filter(user=user).first(),
     )

@@ -1,13 +1,9 @@
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from crewmark.accounts.choices import Language
 from crewmark.accounts.serializers import OwnUserSerializer, PasswordField, UserReferenceSerializer
-from crewmark.attendance.models import DaySummary
-from crewmark.attendance.serializers.days import DaySummarySerializer, PairSerializer
-from crewmark.attendance.serializers.punches import PunchSerializer
 from crewmark.companies.serializers import (
     CompanySerializer,
     HolidaySerializer,
@@ -38,19 +34,3 @@ class PreferencesSerializer(serializers.Serializer[Any]):
 class PasswordChangeSerializer(serializers.Serializer[Any]):
     current_password = PasswordField()
     new_password = PasswordField()
-
-
-class TodaySerializer(DaySummarySerializer):
-    """Today's summary, its punches, and a missed out that the next "in" should confirm."""
-
-    punches = serializers.SerializerMethodField()
-    earlier_missed_out = serializers.SerializerMethodField()
-
-    @extend_schema_field(PunchSerializer(many=True))
-    def get_punches(self, summary: DaySummary) -> Any:
-        return PunchSerializer(self.context["punches"], many=True).data
-
-    @extend_schema_field(PairSerializer(allow_null=True))
-    def get_earlier_missed_out(self, summary: DaySummary) -> Any:
-        pair = self.context["earlier_missed_out"]
-        return PairSerializer(pair).data if pair else None

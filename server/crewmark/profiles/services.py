@@ -12,7 +12,7 @@ from crewmark.accounts.credentials import verify_credentials
 from crewmark.accounts.models import User
 from crewmark.accounts.tokens import TokenPair, issue_tokens, revoke_all_tokens
 from crewmark.common.errors import InvalidCredentialsError
-from crewmark.faces.models import FaceEnrolment
+from crewmark.faces.services import delete_enrolment
 from crewmark.notifications.events import close_user_sockets
 
 
@@ -51,7 +51,7 @@ def disable_user(*, user: User, actor: User) -> None:
     user.status = UserStatus.DISABLED
     user.disabled_at = timezone.now()
     user.save(update_fields=["status", "disabled_at"])
-    FaceEnrolment.objects.filter(user=user).delete()
+    delete_enrolment(actor=actor, user=user)
     _end_sessions(user)
 
 

@@ -6,16 +6,15 @@ from rest_framework.views import APIView
 from crewmark.accounts.authentication import get_caller
 from crewmark.accounts.selectors import list_current_assignments
 from crewmark.accounts.serializers import AssignmentSerializer, TokenPairSerializer
-from crewmark.attendance.selectors.days import get_today, list_day_summaries
-from crewmark.attendance.selectors.punches import list_day_punches
+from crewmark.attendance.selectors.days import list_day_summaries
 from crewmark.attendance.serializers.days import DayRangeQuerySerializer, DaySummarySerializer
+from crewmark.attendance.serializers.today import TodaySerializer, serialize_today
 from crewmark.common.views import serialize_list, validate_body, validate_query
 from crewmark.profiles.selectors import get_profile
 from crewmark.profiles.serializers import (
     PasswordChangeSerializer,
     PreferencesSerializer,
     ProfileSerializer,
-    TodaySerializer,
 )
 from crewmark.profiles.services import change_password, update_preferences
 
@@ -47,13 +46,7 @@ class PasswordView(APIView):
 class TodayView(APIView):
     @extend_schema(operation_id="getToday", responses=TodaySerializer)
     def get(self, request: Request) -> Response:
-        user = get_caller(request)
-        today = get_today(user)
-        context = {
-            "punches": list_day_punches(user=user, work_date=today.summary.date),
-            "earlier_missed_out": today.earlier_missed_out,
-        }
-        return Response(TodaySerializer(today.summary, context=context).data)
+        return Response(serialize_today(get_caller(request)))
 
 
 class OwnDayListView(APIView):

@@ -8,7 +8,7 @@ from crewmark.attendance.models import Punch
 from crewmark.attendance.rules.geofence import MAX_ACCURACY_M, check_geofence, compute_limit_m
 from crewmark.attendance.services.punch_context import PunchContext
 from crewmark.companies.choices import PunchMethod
-from crewmark.faces.models import FaceEnrolment
+from crewmark.faces.selectors import list_usable_enrolments
 from crewmark.faces.verification import MIN_REVIEW_SCORE
 
 MAX_TIME_AHEAD = timedelta(hours=24)
@@ -106,7 +106,7 @@ def _check_method(context: PunchContext) -> Refusal | None:
 
 def _is_unenrolled_proxy(punch: Punch) -> bool:
     # A queued punch stays valid if the member was enrolled after it was made.
-    enrolments = FaceEnrolment.objects.filter(user=punch.user)
+    enrolments = list_usable_enrolments().filter(user=punch.user)
     if punch.offline_queued:
         enrolments = enrolments.filter(created_at__lte=punch.at)
     return punch.is_proxy and not enrolments.exists()

@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from crewmark.accounts.choices import UserStatus
 from crewmark.accounts.models import User
+from crewmark.accounts.reporting_chain import get_visible_user
 from crewmark.accounts.selectors import list_current_assignments
 from crewmark.attendance.models import DaySummary
 from crewmark.attendance.rules.pairs import Pair
@@ -32,7 +33,8 @@ def list_direct_reports(supervisor: User) -> list[MemberProfile]:
     return _load_profiles(supervisor, users.order_by("has_device", "display_name", "id"))
 
 
-def get_member_profile(*, viewer: User, user: User) -> MemberProfile:
+def get_member_profile(*, viewer: User, user_id: UUID) -> MemberProfile:
+    user = get_visible_user(viewer=viewer, user_id=user_id)
     return _load_profiles(viewer, User.objects.filter(id=user.id))[0]
 
 

@@ -9,9 +9,25 @@ from crewmark.accounts.authentication import IsSupervisor, get_caller
 from crewmark.accounts.reporting_chain import get_visible_user
 from crewmark.attendance.selectors.days import list_day_summaries
 from crewmark.attendance.serializers.days import DayRangeQuerySerializer, DaySummarySerializer
+from crewmark.attendance.services.absences import record_absences
 from crewmark.common.views import serialize_list, validate_query
-from crewmark.reports.team.members import list_direct_reports
-from crewmark.reports.team.serializers import DirectReportSerializer
+from crewmark.reports.team.board import list_board_members
+from crewmark.reports.team.members import get_member_profile, list_direct_reports
+from crewmark.reports.team.serializers import (
+    DirectReportSerializer,
+    TeamBoardSerializer,
+    TeamMemberSerializer,
+)
+
+
+class TeamBoardView(APIView):
+    permission_classes = [IsSupervisor]
+
+    @extend_schema(operation_id="getTeamBoard", responses=TeamBoardSerializer)
+    def get(self, request: Request) -> Response:
+        supervisor = get_caller(request)
+        record_absences(supervisor.company)
+        return Response(TeamBoardSerializer({"members": list_board_members(supervisor)}).data)
 
 
 class DirectReportListView(APIView):
@@ -21,6 +37,13 @@ class DirectReportListView(APIView):
     def get(self, request: Request) -> Response:
         profiles = list_direct_reports(get_caller(request))
         return Response(serialize_list(profiles, DirectReportSerializer))
+
+
+class MemberView(APIView):
+    @extend_schema(operation_id="getTeamMember", responses=TeamMemberSerializer)
+    def get(self, request: Request, user_id: UUID) -> Response:
+        profile = get_member_profile(viewer=get_caller(request), user_id=user_id)
+        return Response(TeamMemberSerializer(profile).data)
 
 
 class MemberDayListView(APIView):
