@@ -1120,6 +1120,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/v1/team/board:
+    get:
+      operationId: getTeamBoard
+      tags:
+      - team
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamBoard'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/v1/team/direct-reports:
     get:
       operationId: listDirectReports
@@ -1135,6 +1155,33 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/DirectReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/team/members/{userId}:
+    get:
+      operationId: getTeamMember
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamMember'
           description: ''
         4XX:
           description: The request was refused.
@@ -1485,6 +1532,92 @@ components:
       - entityId
       - id
       - subjectId
+    BoardMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        designationName:
+          type: string
+          nullable: true
+        hasDevice:
+          type: boolean
+        isDirectReport:
+          type: boolean
+        siteId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The site of the work date's last counted punch, else the only
+            assigned site.
+        siteName:
+          type: string
+          nullable: true
+        date:
+          type: string
+          format: date
+        status:
+          allOf:
+          - $ref: '#/components/schemas/DayStatus'
+          nullable: true
+        punchState:
+          $ref: '#/components/schemas/PunchState'
+        firstIn:
+          type: string
+          format: date-time
+          nullable: true
+        lastOut:
+          type: string
+          format: date-time
+          nullable: true
+        openPairStartedAt:
+          type: string
+          format: date-time
+          nullable: true
+        openPairUntil:
+          type: string
+          format: date-time
+          nullable: true
+          description: The open pair's day end.
+        flaggedPunchCount:
+          type: integer
+        holidayName:
+          type: string
+          nullable: true
+        isWorkingDay:
+          type: boolean
+        leaveEnd:
+          type: string
+          format: date
+          nullable: true
+        missedOutDate:
+          type: string
+          format: date
+          nullable: true
+          description: The latest uncorrected missed out of the last 7 days.
+      required:
+      - date
+      - designationName
+      - displayName
+      - firstIn
+      - flaggedPunchCount
+      - hasDevice
+      - holidayName
+      - id
+      - isDirectReport
+      - isWorkingDay
+      - lastOut
+      - leaveEnd
+      - missedOutDate
+      - openPairStartedAt
+      - openPairUntil
+      - punchState
+      - siteId
+      - siteName
+      - status
     Company:
       type: object
       properties:
@@ -2743,6 +2876,96 @@ components:
       - lng
       - name
       - radiusM
+    TeamBoard:
+      type: object
+      properties:
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/BoardMember'
+      required:
+      - members
+    TeamMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        companyId:
+          type: string
+          format: uuid
+        username:
+          type: string
+        roleId:
+          type: string
+          format: uuid
+        departmentId:
+          type: string
+          format: uuid
+          nullable: true
+        departmentName:
+          type: string
+          nullable: true
+        designationId:
+          type: string
+          format: uuid
+          nullable: true
+        designationName:
+          type: string
+          nullable: true
+        supervisorId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          $ref: '#/components/schemas/UserStatus'
+        hasDevice:
+          type: boolean
+        role:
+          $ref: '#/components/schemas/Role'
+        policy:
+          $ref: '#/components/schemas/PunchPolicy'
+        assignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
+        faceEnrolledAt:
+          type: string
+          format: date-time
+          nullable: true
+        latestPair:
+          allOf:
+          - $ref: '#/components/schemas/Pair'
+          nullable: true
+          description: From the last 7 days.
+        isDirectReport:
+          type: boolean
+        today:
+          allOf:
+          - $ref: '#/components/schemas/Today'
+          readOnly: true
+      required:
+      - assignments
+      - companyId
+      - departmentId
+      - departmentName
+      - designationId
+      - designationName
+      - displayName
+      - faceEnrolledAt
+      - hasDevice
+      - id
+      - isDirectReport
+      - latestPair
+      - policy
+      - role
+      - roleId
+      - status
+      - supervisorId
+      - today
+      - username
     Today:
       type: object
       description: Today's summary, its punches, and a missed out that the next "in"

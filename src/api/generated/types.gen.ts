@@ -118,6 +118,37 @@ export type AuditEntry = {
     };
 };
 
+export type BoardMember = {
+    id: string;
+    displayName: string;
+    designationName: string | null;
+    hasDevice: boolean;
+    isDirectReport: boolean;
+    /**
+     * The site of the work date's last counted punch, else the only assigned site.
+     */
+    siteId: string | null;
+    siteName: string | null;
+    date: string;
+    status: DayStatus | null;
+    punchState: PunchState;
+    firstIn: string | null;
+    lastOut: string | null;
+    openPairStartedAt: string | null;
+    /**
+     * The open pair's day end.
+     */
+    openPairUntil: string | null;
+    flaggedPunchCount: number;
+    holidayName: string | null;
+    isWorkingDay: boolean;
+    leaveEnd: string | null;
+    /**
+     * The latest uncorrected missed out of the last 7 days.
+     */
+    missedOutDate: string | null;
+};
+
 export type Company = {
     id: string;
     name: string;
@@ -585,6 +616,35 @@ export type Site = {
     active: boolean;
 };
 
+export type TeamBoard = {
+    members: Array<BoardMember>;
+};
+
+export type TeamMember = {
+    id: string;
+    displayName: string;
+    companyId: string;
+    username: string;
+    roleId: string;
+    departmentId: string | null;
+    departmentName: string | null;
+    designationId: string | null;
+    designationName: string | null;
+    supervisorId: string | null;
+    status: UserStatus;
+    hasDevice: boolean;
+    role: Role;
+    policy: PunchPolicy;
+    assignments: Array<Assignment>;
+    faceEnrolledAt: string | null;
+    /**
+     * From the last 7 days.
+     */
+    latestPair: Pair | null;
+    isDirectReport: boolean;
+    today: Today;
+};
+
 /**
  * Today's summary, its punches, and a missed out that the next "in" should confirm.
  */
@@ -769,6 +829,30 @@ export type PunchReviewWritable = {
     punch: PunchWritable;
     canApprove: boolean;
     canReject: boolean;
+};
+
+export type TeamMemberWritable = {
+    id: string;
+    displayName: string;
+    companyId: string;
+    username: string;
+    roleId: string;
+    departmentId: string | null;
+    departmentName: string | null;
+    designationId: string | null;
+    designationName: string | null;
+    supervisorId: string | null;
+    status: UserStatus;
+    hasDevice: boolean;
+    role: Role;
+    policy: PunchPolicy;
+    assignments: Array<Assignment>;
+    faceEnrolledAt: string | null;
+    /**
+     * From the last 7 days.
+     */
+    latestPair: PairWritable | null;
+    isDirectReport: boolean;
 };
 
 /**
@@ -1745,6 +1829,28 @@ export type GetRequestApproverResponses = {
 
 export type GetRequestApproverResponse = GetRequestApproverResponses[keyof GetRequestApproverResponses];
 
+export type GetTeamBoardData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/api/v1/team/board';
+};
+
+export type GetTeamBoardErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type GetTeamBoardError = GetTeamBoardErrors[keyof GetTeamBoardErrors];
+
+export type GetTeamBoardResponses = {
+    200: TeamBoard;
+};
+
+export type GetTeamBoardResponse = GetTeamBoardResponses[keyof GetTeamBoardResponses];
+
 export type ListDirectReportsData = {
     body?: never;
     path?: never;
@@ -1766,6 +1872,30 @@ export type ListDirectReportsResponses = {
 };
 
 export type ListDirectReportsResponse = ListDirectReportsResponses[keyof ListDirectReportsResponses];
+
+export type GetTeamMemberData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query?: never;
+    url: '/api/v1/team/members/{userId}';
+};
+
+export type GetTeamMemberErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type GetTeamMemberError = GetTeamMemberErrors[keyof GetTeamMemberErrors];
+
+export type GetTeamMemberResponses = {
+    200: TeamMember;
+};
+
+export type GetTeamMemberResponse = GetTeamMemberResponses[keyof GetTeamMemberResponses];
 
 export type ListMemberDaysData = {
     body?: never;

@@ -276,6 +276,28 @@ export const zPunchState = z.enum([
     'checked_out'
 ]);
 
+export const zBoardMember = z.object({
+    id: z.uuid(),
+    displayName: z.string(),
+    designationName: z.string().nullable(),
+    hasDevice: z.boolean(),
+    isDirectReport: z.boolean(),
+    siteId: z.uuid().nullable(),
+    siteName: z.string().nullable(),
+    date: z.iso.date(),
+    status: zDayStatus.nullable(),
+    punchState: zPunchState,
+    firstIn: z.iso.datetime({ offset: true }).nullable(),
+    lastOut: z.iso.datetime({ offset: true }).nullable(),
+    openPairStartedAt: z.iso.datetime({ offset: true }).nullable(),
+    openPairUntil: z.iso.datetime({ offset: true }).nullable(),
+    flaggedPunchCount: z.int(),
+    holidayName: z.string().nullable(),
+    isWorkingDay: z.boolean(),
+    leaveEnd: z.iso.date().nullable(),
+    missedOutDate: z.iso.date().nullable()
+});
+
 export const zDaySummary = z.object({
     userId: z.uuid(),
     date: z.iso.date(),
@@ -415,6 +437,10 @@ export const zAssignment = z.object({
     from: z.iso.date(),
     to: z.iso.date().nullable(),
     project: zProject
+});
+
+export const zTeamBoard = z.object({
+    members: z.array(zBoardMember)
 });
 
 /**
@@ -595,6 +621,28 @@ export const zSignInResult = z.object({
     user: zOwnUser
 });
 
+export const zTeamMember = z.object({
+    id: z.uuid(),
+    displayName: z.string(),
+    companyId: z.uuid(),
+    username: z.string(),
+    roleId: z.uuid(),
+    departmentId: z.uuid().nullable(),
+    departmentName: z.string().nullable(),
+    designationId: z.uuid().nullable(),
+    designationName: z.string().nullable(),
+    supervisorId: z.uuid().nullable(),
+    status: zUserStatus,
+    hasDevice: z.boolean(),
+    role: zRole,
+    policy: zPunchPolicy,
+    assignments: z.array(zAssignment),
+    faceEnrolledAt: z.iso.datetime({ offset: true }).nullable(),
+    latestPair: zPair.nullable(),
+    isDirectReport: z.boolean(),
+    today: zToday
+});
+
 export const zErrorBody = z.object({
     code: z.string(),
     detail: z.string(),
@@ -721,6 +769,27 @@ export const zPaginatedPunchReviewListWritable = z.object({
     next: z.string().nullable()
 });
 
+export const zTeamMemberWritable = z.object({
+    id: z.uuid(),
+    displayName: z.string(),
+    companyId: z.uuid(),
+    username: z.string(),
+    roleId: z.uuid(),
+    departmentId: z.uuid().nullable(),
+    departmentName: z.string().nullable(),
+    designationId: z.uuid().nullable(),
+    designationName: z.string().nullable(),
+    supervisorId: z.uuid().nullable(),
+    status: zUserStatus,
+    hasDevice: z.boolean(),
+    role: zRole,
+    policy: zPunchPolicy,
+    assignments: z.array(zAssignment),
+    faceEnrolledAt: z.iso.datetime({ offset: true }).nullable(),
+    latestPair: zPairWritable.nullable(),
+    isDirectReport: z.boolean()
+});
+
 /**
  * Today's summary, its punches, and a missed out that the next "in" should confirm.
  */
@@ -832,7 +901,11 @@ export const zDecideRequestResponse = zAnyRequest;
 
 export const zGetRequestApproverResponse = zRequestApprover;
 
+export const zGetTeamBoardResponse = zTeamBoard;
+
 export const zListDirectReportsResponse = z.array(zDirectReport);
+
+export const zGetTeamMemberResponse = zTeamMember;
 
 export const zListMemberDaysResponse = z.array(zDaySummary);
 
