@@ -155,5 +155,5 @@ LOGGING = {
         }
     },
     "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="INFO")},
-    "loggers": {"django": {"handlers": []}},
+    "loggers": {"django": {"handlers": [], "level": "NOTSET"}},
 }
