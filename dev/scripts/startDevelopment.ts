@@ -28,6 +28,13 @@ const COMMANDS = [
     cwd: SERVER_DIRECTORY,
   },
   {
+    name: 'celery',
+    command:
+      '.venv/bin/python -m celery --quiet --app config.celery worker --beat --concurrency 1 --without-mingle --without-gossip',
+    cwd: SERVER_DIRECTORY,
+    env: { DJANGO_SETTINGS_MODULE: 'config.settings.development' },
+  },
+  {
     name: 'metro',
     command: `react-native start --config dev/metro.config.js --host ${bindHost} --port ${METRO_PORT} --no-interactive`,
     cwd: ROOT_DIRECTORY,

@@ -33,6 +33,9 @@ export const SERVER_ENVIRONMENT = {
   REDIS_URL: replacePath(REDIS_URL, () => `/${E2E_REDIS_DATABASE}`),
   MEDIA_ROOT: path.join(ROOT_DIRECTORY, 'test-results/media'),
   LOG_LEVEL: 'ERROR',
+  // Each test starts Python, which is three times slower where bytecode caching is off.
+  PYTHONDONTWRITEBYTECODE: '',
+  PYTHONPYCACHEPREFIX: path.join(ROOT_DIRECTORY, 'build/pycache'),
 };
 
 export function findChromium(): string {
