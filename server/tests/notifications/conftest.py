@@ -26,7 +26,7 @@ async def open_socket(transactional_db):
 
     yield open_event_socket
     for event_socket in sockets:
-        await event_socket.disconnect(timeout=EventSocket.RECEIVE_TIMEOUT_SECONDS)
+        await event_socket.disconnect()
     await sync_to_async(connections.close_all)()
 
 

@@ -34,12 +34,11 @@ def record_absences(company: Company) -> None:
     policies = list(PunchPolicy.objects.filter(company=company))
     holiday_names = get_holiday_names(company=company, start_date=start_date, end_date=end_date)
 
-    has_due_absences = False
+    created_count = 0
     for work_date in list_dates(start_date, end_date):
         due_schedules = _get_due_schedules(company, policies, work_date, now)
         if due_schedules and work_date not in holiday_names:
-            _create_absent_days(due_schedules, work_date, now)
-            has_due_absences = True
+            created_count += _create_absent_days(due_schedules, work_date, now)
 
     # A day can be recorded before its absence is due, for example when its only punch is rejected.
     refresh_summaries(
@@ -47,7 +46,7 @@ def record_absences(company: Company) -> None:
     )
     company.absences_recorded_until = now
     company.save(update_fields=["absences_recorded_until"])
-    if has_due_absences:
+    if created_count:
         publish_company_refetch(company=company, topics=[Topic.ATTENDANCE])
 
 
@@ -66,7 +65,7 @@ def _get_due_schedules(
 
 def _create_absent_days(
     schedules_by_policy_id: dict[UUID, DaySchedule], work_date: date, now: datetime
-) -> None:
+) -> int:
     assignments = Assignment.objects.filter(user=OuterRef("id"), project__active=True)
     users_without_summary = (
         User.objects.filter(
@@ -88,3 +87,4 @@ def _create_absent_days(
             summaries.append(DaySummary.from_day(user=user, day=day, now=now))
     # On a conflict, a punch or an approval has just recorded the day, and it wins.
     DaySummary.objects.bulk_create(summaries, ignore_conflicts=True)
+    return len(summaries)
