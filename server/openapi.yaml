@@ -1534,6 +1534,8 @@ components:
       - subjectId
     BoardMember:
       type: object
+      description: A member and their own "today", which on a night shift can be the
+        previous date.
       properties:
         id:
           type: string
@@ -1551,8 +1553,8 @@ components:
           type: string
           format: uuid
           nullable: true
-          description: The site of the work date's last counted punch, else the only
-            assigned site.
+          description: The site of the date's last counted punch, else the only assigned
+            site.
         siteName:
           type: string
           nullable: true
@@ -1581,7 +1583,9 @@ components:
           type: string
           format: date-time
           nullable: true
-          description: The open pair's day end.
+          description: The pair's day end.
+        hasMissedOut:
+          type: boolean
         flaggedPunchCount:
           type: integer
         holidayName:
@@ -1593,11 +1597,6 @@ components:
           type: string
           format: date
           nullable: true
-        missedOutDate:
-          type: string
-          format: date
-          nullable: true
-          description: The latest uncorrected missed out of the last 7 days.
       required:
       - date
       - designationName
@@ -1605,13 +1604,13 @@ components:
       - firstIn
       - flaggedPunchCount
       - hasDevice
+      - hasMissedOut
       - holidayName
       - id
       - isDirectReport
       - isWorkingDay
       - lastOut
       - leaveEnd
-      - missedOutDate
       - openPairStartedAt
       - openPairUntil
       - punchState

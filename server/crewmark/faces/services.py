@@ -14,6 +14,8 @@ from crewmark.faces.captures import build_template
 from crewmark.faces.matcher import MODEL_NAME
 from crewmark.faces.models import FaceEnrolment
 from crewmark.faces.template_storage import encrypt_template
+from crewmark.notifications.choices import Topic
+from crewmark.notifications.events import publish_refetch
 
 
 def enrol_face(
@@ -57,6 +59,7 @@ def enrol_face(
                 "is_replacement": replaced_count > 0,
             },
         )
+        publish_refetch(user=user, topics=[Topic.PROFILE])
     return enrolment
 
 
@@ -75,3 +78,4 @@ def delete_enrolment(*, actor: User, user: User) -> None:
         details={"user_status": user.status},
     )
     enrolment.delete()
+    publish_refetch(user=user, topics=[Topic.PROFILE])

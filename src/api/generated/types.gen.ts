@@ -118,6 +118,9 @@ export type AuditEntry = {
     };
 };
 
+/**
+ * A member and their own "today", which on a night shift can be the previous date.
+ */
 export type BoardMember = {
     id: string;
     displayName: string;
@@ -125,7 +128,7 @@ export type BoardMember = {
     hasDevice: boolean;
     isDirectReport: boolean;
     /**
-     * The site of the work date's last counted punch, else the only assigned site.
+     * The site of the date's last counted punch, else the only assigned site.
      */
     siteId: string | null;
     siteName: string | null;
@@ -136,17 +139,14 @@ export type BoardMember = {
     lastOut: string | null;
     openPairStartedAt: string | null;
     /**
-     * The open pair's day end.
+     * The pair's day end.
      */
     openPairUntil: string | null;
+    hasMissedOut: boolean;
     flaggedPunchCount: number;
     holidayName: string | null;
     isWorkingDay: boolean;
     leaveEnd: string | null;
-    /**
-     * The latest uncorrected missed out of the last 7 days.
-     */
-    missedOutDate: string | null;
 };
 
 export type Company = {

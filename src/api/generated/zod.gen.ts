@@ -276,6 +276,9 @@ export const zPunchState = z.enum([
     'checked_out'
 ]);
 
+/**
+ * A member and their own "today", which on a night shift can be the previous date.
+ */
 export const zBoardMember = z.object({
     id: z.uuid(),
     displayName: z.string(),
@@ -291,11 +294,11 @@ export const zBoardMember = z.object({
     lastOut: z.iso.datetime({ offset: true }).nullable(),
     openPairStartedAt: z.iso.datetime({ offset: true }).nullable(),
     openPairUntil: z.iso.datetime({ offset: true }).nullable(),
+    hasMissedOut: z.boolean(),
     flaggedPunchCount: z.int(),
     holidayName: z.string().nullable(),
     isWorkingDay: z.boolean(),
-    leaveEnd: z.iso.date().nullable(),
-    missedOutDate: z.iso.date().nullable()
+    leaveEnd: z.iso.date().nullable()
 });
 
 export const zDaySummary = z.object({

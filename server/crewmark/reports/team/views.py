@@ -27,7 +27,7 @@ class TeamBoardView(APIView):
     def get(self, request: Request) -> Response:
         supervisor = get_caller(request)
         record_absences(supervisor.company)
-        return Response(TeamBoardSerializer({"members": list_board_members(supervisor)}).data)
+        return Response({"members": list_board_members(supervisor)})
 
 
 class DirectReportListView(APIView):

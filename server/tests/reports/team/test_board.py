@@ -4,7 +4,11 @@ import pytest
 
 from crewmark.attendance.models import LeaveRequest
 from crewmark.attendance.services.days import recompute_days
+from crewmark.common.camel_case import camelize_keys
+from crewmark.common.views import serialize_list
 from crewmark.companies.models import Holiday
+from crewmark.reports.team.board import list_board_members
+from crewmark.reports.team.serializers import BoardMemberSerializer
 from tests.factories import SiteFactory, UserFactory, build_windows
 from tests.support import MONDAY, create_client, create_punch
 
@@ -108,11 +112,27 @@ def test_member_on_leave_has_its_end_date(employee):
     assert get_member_fields(employee, "status", "leaveEnd") == ("on_leave", "2027-03-02")
 
 
-def test_missed_out_is_reported_on_the_next_day(employee, set_clock):
+def test_missed_out_is_reported(employee, set_clock):
+    create_punch(employee, "in", "08:00")
+    create_punch(employee, "in", "13:00", confirm_missed_out=True)
+    set_clock("14:00")
+
+    assert get_member_fields(employee, "punchState", "hasMissedOut") == ("checked_in", True)
+
+
+def test_pair_left_open_does_not_carry_into_the_next_day(employee, set_clock):
     create_punch(employee, "in", "08:00")
     set_clock("07:00", TUESDAY)
 
-    assert get_member_fields(employee, "date", "missedOutDate") == ("2027-03-02", "2027-03-01")
+    assert get_member_fields(employee, "date", "punchState") == ("2027-03-02", "not_started")
+
+
+def test_rows_match_the_documented_schema(supervisor, employee):
+    create_punch(employee, "in", "08:00")
+
+    expected_rows = serialize_list(list_board_members(supervisor), BoardMemberSerializer)
+
+    assert list_members(supervisor) == camelize_keys(expected_rows)
 
 
 def test_night_shift_stays_on_its_work_date_after_midnight(employee, night_worker, set_clock):
