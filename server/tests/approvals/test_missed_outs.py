@@ -47,3 +47,10 @@ def test_missed_out_returns_only_after_a_rejection(employee, supervisor, decide,
     decide(supervisor, file_correction(employee))
 
     assert len(list_missed_outs(supervisor)) == expected_count
+
+
+def test_day_that_ended_with_an_out_is_not_listed(employee, supervisor):
+    create_punch(employee, "in", "13:00", confirm_missed_out=True)
+    create_punch(employee, "out", "17:00")
+
+    assert list_missed_outs(supervisor) == []

@@ -21,7 +21,7 @@ class MissedOut:
 
 
 def list_missed_outs(supervisor: User) -> list[MissedOut]:
-    """Return the team's recent pairs that only a correction can close, latest date first.
+    """Return the last pair of each recent day that only a correction can end, latest first.
 
     A pair is listed from the close of its window, before day end. Dates with a pending correction
     are left out.
@@ -43,6 +43,6 @@ def list_missed_outs(supervisor: User) -> list[MissedOut]:
     return [
         MissedOut(summary.user, pair)
         for summary in summaries.select_related("user")
-        for pair in summary.day.pairs
+        for pair in summary.day.pairs[-1:]
         if pair.out_at is None and not can_punch_out(pair, summary.day.schedule, now)
     ]

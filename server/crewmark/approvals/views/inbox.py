@@ -66,6 +66,6 @@ class AcceptDelayedPunchesView(InboxView):
 class MissedOutListView(InboxView):
     @extend_schema(operation_id="listMissedOuts", responses=MissedOutSerializer(many=True))
     def get(self, request: Request) -> Response:
-        """List the team's unclosed pairs of the last 31 days that need a correction."""
+        """List who in the team ended a day without punching out, over the last 31 days."""
         missed_outs = self.get_page(list_missed_outs(self.caller))
         return self.get_paginated_response(serialize_list(missed_outs, MissedOutSerializer))
