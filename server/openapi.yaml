@@ -1233,8 +1233,8 @@ paths:
   /api/v1/team/missed-outs:
     get:
       operationId: listMissedOuts
-      description: List the team's unclosed pairs of the last 31 days that need a
-        correction.
+      description: List who in the team ended a day without punching out, over the
+        last 31 days.
       parameters:
       - name: page
         in: query

@@ -414,7 +414,7 @@ export const listMemberDays = <ThrowOnError extends boolean = true>(options: Opt
 });
 
 /**
- * List the team's unclosed pairs of the last 31 days that need a correction.
+ * List who in the team ended a day without punching out, over the last 31 days.
  */
 export const listMissedOuts = <ThrowOnError extends boolean = true>(options?: Options<ListMissedOutsData, ThrowOnError>) => (options?.client ?? client).get<ListMissedOutsResponses, ListMissedOutsErrors, ThrowOnError>({
     responseType: 'json',
