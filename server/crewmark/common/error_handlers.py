@@ -59,11 +59,11 @@ def _build_validation_response(error: exceptions.ValidationError) -> Response:
     messages_by_field = {
         camelize_name(name): list(_flatten_messages(detail)) for name, detail in details.items()
     }
+    summary = "; ".join(f"{name}: {messages[0]}" for name, messages in messages_by_field.items())
     body = {
         "code": "validation_error",
-        "detail": "; ".join(
-            f"{name}: {messages[0]}" for name, messages in messages_by_field.items()
-        ),
+        # A message can quote a lone surrogate from the input, which UTF-8 cannot encode.
+        "detail": summary.encode(errors="backslashreplace").decode(),
         "fields": {
             name: [message.code for message in messages]
             for name, messages in messages_by_field.items()
