@@ -21,7 +21,7 @@ FAILURE_PERIOD = timedelta(minutes=15)
 def verify_credentials(*, company_id: UUID, username: str, password: str) -> User:
     """Return the active user with these credentials, or raise the error that the caller may see."""
     username = User.normalize_username(username)
-    account_digest = salted_hmac(str(company_id), username, algorithm="sha256").hexdigest()
+    account_digest = _compute_account_digest(company_id, username)
     failures = SignInFailure.objects.filter(account_digest=account_digest)
     period_start = timezone.now() - FAILURE_PERIOD
     if failures.filter(at__gt=period_start).count() >= MAX_FAILURE_COUNT:
@@ -34,8 +34,17 @@ def verify_credentials(*, company_id: UUID, username: str, password: str) -> Use
         raise InvalidCredentialsError("username and password do not match an account")
     if not user.is_active:
         raise AccountDisabledError(f"user_id={user.id} has status={user.status}")
-    failures.delete()
+    clear_sign_in_failures(user)
     return user
+
+
+def clear_sign_in_failures(user: User) -> None:
+    account_digest = _compute_account_digest(user.company_id, user.username)
+    SignInFailure.objects.filter(account_digest=account_digest).delete()
+
+
+def _compute_account_digest(company_id: UUID, username: str) -> str:
+    return salted_hmac(str(company_id), username, algorithm="sha256").hexdigest()
 
 
 def _find_user_by_password(company_id: UUID, username: str, password: str) -> User | None:

@@ -8,7 +8,7 @@ from rest_framework.exceptions import ValidationError
 from rest_framework.fields import get_error_detail
 
 from crewmark.accounts.choices import UserStatus
-from crewmark.accounts.credentials import verify_credentials
+from crewmark.accounts.credentials import clear_sign_in_failures, verify_credentials
 from crewmark.accounts.models import User
 from crewmark.accounts.tokens import TokenPair, issue_tokens, revoke_all_tokens
 from crewmark.common.errors import InvalidCredentialsError
@@ -43,6 +43,7 @@ def change_password(*, user: User, current_password: str, new_password: str) -> 
 def reset_password(*, user: User, password: str) -> None:
     user.set_password(password)
     user.save(update_fields=["password"])
+    clear_sign_in_failures(user)
     _end_sessions(user)
 
 
