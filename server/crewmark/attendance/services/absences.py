@@ -41,9 +41,8 @@ def record_absences(company: Company) -> None:
             created_count += _create_absent_days(due_schedules, work_date, now)
 
     # A day can be recorded before its absence is due, for example when its only punch is rejected.
-    refresh_summaries(
-        company, Q(date__range=(start_date, end_date), status=None, is_attendance_expected=True)
-    )
+    can_become_absent = Q(status=None, is_attendance_expected=True, holiday_name=None)
+    refresh_summaries(company, can_become_absent & Q(date__range=(start_date, end_date)))
     company.absences_recorded_until = now
     company.save(update_fields=["absences_recorded_until"])
     if created_count:
