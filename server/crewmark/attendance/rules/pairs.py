@@ -57,8 +57,10 @@ def find_preceding_pair(
     punch: PunchFact, facts: AttendanceFacts, get_schedule: ScheduleLookup
 ) -> Pair | None:
     """Return the latest pair as it stood just before `punch`, whatever has been stored since."""
+    # Without the id, a stored punch of the same time and type precedes `punch`.
+    time_and_type = get_sort_key(punch)[:2]
     earlier_facts = AttendanceFacts(
-        punches=[other for other in facts.punches if get_sort_key(other) < get_sort_key(punch)],
+        punches=[other for other in facts.punches if get_sort_key(other)[:2] <= time_and_type],
         corrections=[other for other in facts.corrections if other.out_at <= punch.at],
     )
     pairs = derive_pairs(earlier_facts, get_schedule)

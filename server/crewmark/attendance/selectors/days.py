@@ -40,10 +40,17 @@ def get_today(user: User) -> Today:
 
 
 def _get_summary(calendar: WorkCalendar, work_date: date) -> DaySummary:
-    if work_date in calendar.summaries:
-        return calendar.summaries[work_date]
+    summary = calendar.summaries.get(work_date)
+    if summary and summary.status:
+        return summary
+    # A day with no status can have become an absence that no job has stored yet.
+    day = summary.day if summary else _build_unrecorded_day(calendar, work_date)
+    return DaySummary.from_day(user=calendar.user, day=day, now=calendar.now)
+
+
+def _build_unrecorded_day(calendar: WorkCalendar, work_date: date) -> Day:
     schedule = calendar.get_schedule(work_date)
-    day = Day(
+    return Day(
         schedule=schedule,
         holiday_name=calendar.holiday_names.get(work_date),
         # The flag has no effect until the absence is due, and reading it costs a query.
@@ -51,4 +58,3 @@ def _get_summary(calendar: WorkCalendar, work_date: date) -> DaySummary:
             is_absence_due(schedule, calendar.now) and calendar.is_attendance_expected(work_date)
         ),
     )
-    return DaySummary.from_day(user=calendar.user, day=day, now=calendar.now)

@@ -22,8 +22,12 @@ def evaluate_punch(
     """Set the unsaved `punch`'s work date, face score, outcome, reason and flags."""
     window_date = find_work_date(punch.at, punch.company.zone, calendar.get_schedule)
     pair = find_preceding_pair(punch.build_fact(), facts, calendar.get_schedule)
-    if pair and _is_attempt_to_close(punch, pair, is_inside_window=window_date is not None):
+    is_inside_window = window_date is not None
+    if pair and _is_attempt_to_close(punch, pair, is_inside_window=is_inside_window):
         punch.work_date = pair.work_date
+        # A pair that began with no time limit keeps none if the policy has gained windows since.
+        if pair.is_open_at(punch.at) and calendar.get_schedule(pair.work_date).allows_any_time:
+            is_inside_window = True
     elif window_date:
         punch.work_date = window_date
     punch.face_score = face_check.score if face_check else None
@@ -31,7 +35,7 @@ def evaluate_punch(
     context = PunchContext(
         punch=punch,
         calendar=calendar,
-        is_inside_window=window_date is not None,
+        is_inside_window=is_inside_window,
         is_project_site=is_project_site,
         open_pair=pair if pair and pair.is_open_at(punch.at) else None,
         leave=facts.leave_by_date.get(punch.work_date),

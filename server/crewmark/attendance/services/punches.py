@@ -11,6 +11,7 @@ from crewmark.accounts.reporting_chain import get_visible_user
 from crewmark.attendance.choices import PunchOutcome
 from crewmark.attendance.models import Punch
 from crewmark.attendance.photo_storage import save_punch_photo
+from crewmark.attendance.rules.clock import DAY
 from crewmark.attendance.rules.geofence import compute_distance_m
 from crewmark.attendance.rules.work_date import get_candidate_date_range
 from crewmark.attendance.selectors.calendar import WorkCalendar
@@ -81,8 +82,9 @@ def _create_punch(actor: User, submission: PunchSubmission) -> Punch:
     with transaction.atomic():
         lock_user(user)
         start_date, end_date = get_candidate_date_range(punch.at, user.company.zone)
-        calendar = WorkCalendar(user, start_date, end_date, punch.server_at)
-        facts = load_facts(user, start_date, end_date)
+        # An "out" that arrived before this "in" can be stored on the date after its work date.
+        calendar = WorkCalendar(user, start_date, end_date + DAY, punch.server_at)
+        facts = load_facts(user, calendar.start_date, calendar.end_date)
         evaluate_punch(
             punch,
             calendar=calendar,
