@@ -1,7 +1,9 @@
 """Creates a company from a JSON description whose records refer to each other by name."""
 
+from collections import Counter
 from datetime import datetime
 from functools import cache
+from graphlib import TopologicalSorter
 from typing import Any, TypeVar
 
 from django.contrib.auth.hashers import make_password
@@ -31,6 +33,7 @@ OPTIONAL_USER_FIELDS = ["email", "status", "has_device", "is_administrator", "la
 @transaction.atomic
 def load_company(company_file: Record) -> Company:
     data = underscoreize(company_file)
+    _validate_users(data["users"])
     code = Company.normalize_code(data["company"]["code"])
     company = _save_record(Company(**{**data["company"], "code": code}))
     for holiday in data.get("holidays", []):
@@ -53,6 +56,15 @@ def load_company(company_file: Record) -> Company:
     company.absences_recorded_until = min([company.absences_recorded_until, *creation_times])
     company.save()
     return company
+
+
+def _validate_users(records: list[Record]) -> None:
+    """Raise ValueError for a repeated username or a cycle of supervisors."""
+    username_counts = Counter(User.normalize_username(record["username"]) for record in records)
+    if repeated_usernames := [name for name, count in username_counts.items() if count > 1]:
+        raise ValueError(f"usernames={repeated_usernames} are repeated")
+    graph = {record["username"]: [record.get("supervisor")] for record in records}
+    TopologicalSorter(graph).prepare()
 
 
 def _create_roles(
