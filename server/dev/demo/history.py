@@ -1,6 +1,6 @@
 """Fills in the punches that the demo company made while nobody was running it."""
 
-from datetime import date, datetime
+from datetime import date
 
 from crewmark.accounts.choices import UserStatus
 from crewmark.accounts.models import User
@@ -22,7 +22,7 @@ def record_history(timeline: Timeline, start_date: date, end_date: date) -> None
         sites = _get_assigned_sites(calendar)
         for work_date in list_dates(start_date, end_date):
             for planned in _plan_day(timeline, calendar, work_date):
-                if sites and timeline.filled_until < planned.server_at <= timeline.now:
+                if sites and timeline.includes_instant(planned.server_at):
                     record_planned_punch(planned, sites)
 
 
@@ -47,9 +47,12 @@ def _plan_day(timeline: Timeline, calendar: WorkCalendar, work_date: date) -> li
     is_on_leave = summary is not None and summary.leave_type is not None
     is_past_holiday = work_date < timeline.today and work_date in calendar.holiday_names
     is_manual = work_date >= timeline.today and username in MANUAL_USERNAMES
-    if is_on_leave or is_past_holiday or is_manual:
+    has_joined = timeline.company.get_local_date(calendar.user.created_at) <= work_date
+    if is_on_leave or is_past_holiday or is_manual or not has_joined:
         return []
-    patterns_by_date = dict(zip(timeline.recent_dates, RECENT_PATTERNS, strict=False))
+    patterns_by_date = {
+        timeline.get_date(-index): patterns for index, patterns in enumerate(RECENT_PATTERNS)
+    }
     pattern = patterns_by_date.get(work_date, {}).get(username)
     punches = DayPlanner(calendar.user, calendar.get_schedule(work_date)).plan_punches(pattern)
     return sorted(punches, key=lambda punch: punch.server_at)

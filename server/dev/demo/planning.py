@@ -12,7 +12,6 @@ from dev.demo.scenario import DayPattern
 
 HOUR = timedelta(hours=1)
 OFFICE_HOURS = (time(9), time(17, 30))
-EXTRA_SHIFT_PROBABILITY = 0.6
 PATTERN_WEIGHTS = {
     DayPattern.REGULAR: 81,
     DayPattern.LATE: 8,
@@ -51,10 +50,10 @@ class DayPlanner:
             return []
         pattern = pattern or self._choose_pattern()
         main_window, *extra_windows = self._list_windows()
-        if extra_windows and pattern == DayPattern.REGULAR and self._choose_extra_shift():
+        if extra_windows and pattern == DayPattern.REGULAR:
             punches = self._plan_window(main_window, DayPattern.LEFT_EARLY)
             for window in extra_windows:
-                punches += self._plan_window(window, DayPattern.REGULAR)
+                punches += self._plan_extra_window(window)
             return punches
         return self._plan_window(main_window, pattern)
 
@@ -62,9 +61,6 @@ class DayPlanner:
         if self.user.role.is_supervisor or self.schedule.allows_any_time:
             return DayPattern.REGULAR
         return self.random.choices(list(PATTERN_WEIGHTS), list(PATTERN_WEIGHTS.values()))[0]
-
-    def _choose_extra_shift(self) -> bool:
-        return self.user.role.is_supervisor or self.random.random() < EXTRA_SHIFT_PROBABILITY
 
     def _list_windows(self) -> list[Window]:
         """Return the date's windows, longest first, or office hours if it has none."""
@@ -97,6 +93,13 @@ class DayPlanner:
                 return [replace(first_in, is_location_mocked=True), last_out]
             case DayPattern.BLURRED_PHOTO:
                 return [replace(first_in, is_photo_blurred=True), last_out]
+
+    def _plan_extra_window(self, window: Window) -> list[PlannedPunch]:
+        """Keep both punches inside `window`, since another window can adjoin it."""
+        return [
+            self._plan_punch(PunchType.IN, window.starts_at, 2 * MINUTE),
+            self._plan_punch(PunchType.OUT, window.ends_at - 2 * MINUTE, 2 * MINUTE),
+        ]
 
     def _plan_punch(self, type: PunchType, earliest: datetime, spread: timedelta) -> PlannedPunch:
         at = (earliest + self.random.random() * spread).replace(microsecond=0)

@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 import time_machine
 from django.db.models import Max
 
+from crewmark.accounts.models import User
 from crewmark.attendance.choices import PunchType
 from crewmark.attendance.models import Punch
 from crewmark.attendance.services.punches import PunchSubmission, record_punch
@@ -26,6 +27,11 @@ MAX_POSITION_OFFSET_DEGREES = 0.00035
 SitesByProjectId = dict[UUID, Site]
 
 
+def get_actor(user: User) -> User:
+    """Return who punches and files requests for `user`."""
+    return user if user.has_device or user.supervisor is None else user.supervisor
+
+
 def find_last_demo_punch_time(company: Company) -> datetime | None:
     punches = Punch.objects.filter(company=company, app_version=DEMO_APP_VERSION)
     last_time: datetime | None = punches.aggregate(last_time=Max("server_at"))["last_time"]
@@ -41,10 +47,9 @@ def record_planned_punch(planned: PlannedPunch, sites: SitesByProjectId) -> None
     if is_checked_in != (planned.type == PunchType.OUT):
         return
     project_id = punches[-1].project_id if is_checked_in else list(sites)[planned.assignment_index]
-    actor = planned.user if planned.user.has_device else planned.user.supervisor
     submission = _build_submission(planned, project_id, sites[project_id])
     with time_machine.travel(planned.server_at, tick=False):
-        record_punch(actor=actor or planned.user, submission=submission)
+        record_punch(actor=get_actor(planned.user), submission=submission)
 
 
 def _build_submission(planned: PlannedPunch, project_id: UUID, site: Site) -> PunchSubmission:
@@ -64,7 +69,7 @@ def _build_submission(planned: PlannedPunch, project_id: UUID, site: Site) -> Pu
         photo=_build_photo(planned),
         offline_queued=bool(planned.sync_delay),
         location_mocked=planned.is_location_mocked,
-        device_model=Random(user.username if user.has_device else "proxy").choice(DEVICE_MODELS),
+        device_model=Random(get_actor(user).username).choice(DEVICE_MODELS),
         app_version=DEMO_APP_VERSION,
     )
 

@@ -7,6 +7,13 @@ ENROLLED_WORKER_USERNAME = "e.costa"
 NEW_WORKER_USERNAME = "g.holm"
 # Today's punches of these logins are left to the developer.
 MANUAL_USERNAMES = [FIRST_WORKER_USERNAME, ENROLLED_WORKER_USERNAME, "p.menon"]
+# Everyone else was there from the start of the history.
+DAYS_SINCE_JOINING = {
+    NEW_WORKER_USERNAME: 0,
+    ENROLLED_WORKER_USERNAME: 14,
+    **dict.fromkeys(["v.petrov", "s.eze", "b.roy", "c.ortiz"], 14),
+    **dict.fromkeys(["d.torres", "l.adeyemi", "r.uddin", "y.tanaka"], 21),
+}
 
 
 class DayPattern(Enum):

@@ -27,20 +27,24 @@ def remove_extra_shifts(policy: PunchPolicy) -> None:
 
 def add_current_shifts(policy: PunchPolicy, now: datetime) -> None:
     """Add the shifts that keep punching open from `now` for at least MIN_OPEN_HOURS."""
-    zone = policy.company.zone
     for hour_offset in range(MIN_OPEN_HOURS + 1):
-        local_time = (now + timedelta(hours=hour_offset)).astimezone(zone)
-        windows = build_day_schedule(policy, zone, local_time.date()).windows
-        if any(window.starts_at <= local_time < window.ends_at for window in windows):
-            continue
-        current_shift = max(shift for shift in SHIFTS if shift[0] <= f"{local_time:%H:%M}")
-        shifts = {current_shift} if windows else {current_shift, DAY_SHIFT}
-        policy.windows += [
-            {"weekday": local_time.isoweekday() % 7, "start": start, "end": end}
-            for start, end in sorted(shifts)
-        ]
-        policy.save()
-        _reschedule_recorded_days(policy, local_time.date())
+        policy.windows += _list_missing_windows(policy, now + timedelta(hours=hour_offset))
+    policy.save()
+    _reschedule_recorded_days(policy, policy.company.get_local_date(now))
+
+
+def _list_missing_windows(policy: PunchPolicy, instant: datetime) -> list[dict[str, int | str]]:
+    zone = policy.company.zone
+    local_time = instant.astimezone(zone)
+    windows = build_day_schedule(policy, zone, local_time.date()).windows
+    if any(window.starts_at <= instant < window.ends_at for window in windows):
+        return []
+    current_shift = max(shift for shift in SHIFTS if shift[0] <= f"{local_time:%H:%M}")
+    shifts = {current_shift} if windows else {current_shift, DAY_SHIFT}
+    return [
+        {"weekday": local_time.isoweekday() % 7, "start": start, "end": end}
+        for start, end in sorted(shifts)
+    ]
 
 
 def _reschedule_recorded_days(policy: PunchPolicy, work_date: date) -> None:
