@@ -79,7 +79,8 @@ def compute_distance(first: Embedding, second: Embedding) -> float:
 def _verify_model_file(path: Path) -> str:
     if not path.is_file():
         raise ImproperlyConfigured(f"face model {path} is missing from FACE_MODEL_DIRECTORY")
-    digest = hashlib.sha256(path.read_bytes()).hexdigest()
+    with path.open("rb") as model_file:
+        digest = hashlib.file_digest(model_file, "sha256").hexdigest()
     if digest != MODEL_DIGESTS[path.name]:
         raise ImproperlyConfigured(
             f"face model {path} has sha256={digest}, expected {MODEL_DIGESTS[path.name]}"
