@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import {
+  zAssignment,
+  zDaySummary,
+  zProfile,
+  zPunch,
+  zToday,
+} from '../../api/generated/zod.gen';
+
+const REQUEST_TIME_SHAPE = { requestedAt: z.number() };
+
+/**
+ * The endpoints whose results are kept on the phone. A stored result that no longer fits its
+ * schema, after an app update for example, is dropped.
+ */
+export const CACHED_READ_SCHEMAS: Record<string, z.ZodType> = {
+  getDay: zDaySummary.extend({ punches: z.array(zPunch) }),
+  getProfile: zProfile,
+  getToday: zToday.extend(REQUEST_TIME_SHAPE),
+  listDays: z.array(zDaySummary),
+  listOwnAssignments: z.array(zAssignment),
+};

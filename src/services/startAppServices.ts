@@ -1,0 +1,74 @@
+import { persistStore } from 'redux-persist';
+
+import type { Unsubscribe } from '../device/eventEmitter';
+import { resolveLanguage } from '../i18n/languages';
+import { api } from '../store/api';
+import { connectivityChanged } from '../store/connectivitySlice';
+import { selectPreferences } from '../store/preferencesSlice';
+import { selectUserId } from '../store/sessionSlice';
+import { watchState } from '../store/watchState';
+import type { AppServices } from './createAppServices';
+import { watchForeground } from './foreground';
+
+/** Restores what the phone has stored, and runs the background work until the result is called. */
+export function startAppServices(services: AppServices): Unsubscribe {
+  void restoreStoredState(services);
+  const stopFunctions = [
+    services.readCache.watchReads(),
+    services.punchQueue.cancelRetry,
+    watchLanguage(services),
+    ...watchSyncTriggers(services),
+  ];
+  return () => stopFunctions.forEach(stop => stop());
+}
+
+async function restoreStoredState({
+  store,
+  auth,
+  punchQueue,
+  device,
+}: AppServices): Promise<void> {
+  await Promise.all([
+    new Promise<void>(resolve => persistStore(store, null, resolve)),
+    punchQueue.restoreQueue().catch(device.crashReporter.reportError),
+  ]);
+  // Last, because the first screen is drawn as soon as the session is known.
+  await auth.restoreSession();
+}
+
+function watchLanguage({ store, i18n, device }: AppServices): Unsubscribe {
+  return watchState(
+    store,
+    state => selectPreferences(state).language,
+    language =>
+      void i18n.changeLanguage(
+        language ?? resolveLanguage(device.appInfo.languageTags),
+      ),
+  );
+}
+
+/** Sends the queue and refreshes the screens whenever the server may have become reachable. */
+function watchSyncTriggers({
+  store,
+  punchQueue,
+  device,
+}: AppServices): Unsubscribe[] {
+  const { onFocus, onFocusLost, onOnline, onOffline } = api.internalActions;
+  const flushIf = (condition: boolean): void => {
+    if (condition) {
+      void punchQueue.flushQueue();
+    }
+  };
+  return [
+    watchState(store, selectUserId, userId => flushIf(userId !== null)),
+    watchForeground(isForeground => {
+      store.dispatch(isForeground ? onFocus() : onFocusLost());
+      flushIf(isForeground);
+    }),
+    device.network.watchConnectivity(isOnline => {
+      store.dispatch(connectivityChanged(isOnline));
+      store.dispatch(isOnline ? onOnline() : onOffline());
+      flushIf(isOnline);
+    }),
+  ];
+}

@@ -1,0 +1,26 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** `expired` is signed out because the server refused the tokens. The tokens are in the keystore. */
+type SessionStatus = 'restoring' | 'signed_in' | 'signed_out' | 'expired';
+
+export interface SessionState {
+  status: SessionStatus;
+  userId: string | null;
+}
+
+const initialState: SessionState = { status: 'restoring', userId: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionChanged: (_, { payload }: PayloadAction<SessionState>) => payload,
+  },
+  selectors: {
+    selectSessionStatus: session => session.status,
+    selectUserId: session => session.userId,
+  },
+});
+
+export const { sessionChanged } = sessionSlice.actions;
+export const { selectSessionStatus, selectUserId } = sessionSlice.selectors;
