@@ -52,3 +52,11 @@ export type RootStackParamList = {
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, RouteName>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's own extension point.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It types `useNavigation`.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { SitesScreen } from '../screens/home/SitesScreen';
+import { PunchScreen } from '../screens/punch/PunchScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
+import { DayDetailScreen } from '../screens/timesheet/DayDetailScreen';
+import { TimesheetScreen } from '../screens/timesheet/TimesheetScreen';
+import { Stack, STACK_OPTIONS } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+// Not a native modal, which on iOS would cover toasts and present every later screen as a modal.
+const FLOW_OPTIONS = {
+  animation: 'slide_from_bottom',
+  gestureEnabled: false,
+} as const;
+
+export function SignedInNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Sites" component={SitesScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="Timesheet" component={TimesheetScreen} />
+      <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+      <Stack.Group screenOptions={FLOW_OPTIONS}>
+        <Stack.Screen name="Punch" component={PunchScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { QueuedPunch } from '../../../domain/queuedPunch';
+import { findWorkDate } from '../../../domain/schedule';
+import { useToday } from '../../../hooks/useToday';
+import { useAppSelector } from '../../../store/hooks';
+import { selectQueuedPunches } from '../../../store/punchQueueSlice';
+import type { PunchSubmission } from '../usePunchSubmission';
+import { OutsideWindowStep } from './BlockedSteps';
+import { RecordedResult } from './RecordedResult';
+import { RefusedResult } from './RefusedResult';
+import type { OwnPunchFlow } from './useOwnPunchFlow';
+
+interface ResultStepProps {
+  header: ReactNode;
+  submittedPunch: QueuedPunch;
+  flow: OwnPunchFlow;
+  submission: PunchSubmission;
+  onRequestCorrection: (date: string) => void;
+}
+
+/** Follows the punch in the queue, so a pending result turns into the server's when it arrives. */
+export function ResultStep({
+  header,
+  submittedPunch,
+  flow,
+  submission,
+  onRequestCorrection,
+}: ResultStepProps): ReactElement {
+  const { schedule } = useToday();
+  const queuedPunches = useAppSelector(selectQueuedPunches);
+  const punch =
+    [...submission.dismissedPunches, ...queuedPunches].find(
+      ({ id }) => id === submittedPunch.id,
+    ) ?? submittedPunch;
+  const { delivery } = punch;
+  const { missedPair } = flow;
+  const requestCorrection = (): void => onRequestCorrection(punch.workDate);
+
+  if (delivery.status === 'rejected') {
+    return (
+      <RefusedResult
+        header={header}
+        punch={punch}
+        code={delivery.code}
+        flow={flow}
+        submission={submission}
+        onRequestCorrection={requestCorrection}
+      />
+    );
+  }
+  // Offline, the user still has to learn now that the server will refuse this punch.
+  if (
+    delivery.status === 'pending' &&
+    findWorkDate(schedule, Date.parse(punch.at)) === null
+  ) {
+    return (
+      <OutsideWindowStep
+        header={header}
+        onRequestCorrection={requestCorrection}
+      />
+    );
+  }
+  return (
+    <RecordedResult
+      header={header}
+      punch={punch}
+      onFixMissedOut={
+        missedPair ? () => onRequestCorrection(missedPair.workDate) : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,156 @@
+import { useState } from 'react';
+
+import type {
+  Pair,
+  PunchMethod,
+  PunchType,
+} from '../../../api/generated/types.gen';
+import type { LocationFix } from '../../../device/location';
+import { isPairOpen } from '../../../domain/liveDay';
+import type { QueuedPunch } from '../../../domain/queuedPunch';
+import { isInsideSite, type SiteOption } from '../../../domain/siteOptions';
+import { useProfile } from '../../../hooks/useProfile';
+import { useToday } from '../../../hooks/useToday';
+import {
+  getUnclosedPair,
+  isInsideWindow,
+  type PunchSubject,
+} from '../punchSubject';
+import type { LocationWatch } from '../useLocationWatch';
+import type { PunchSubmission } from '../usePunchSubmission';
+
+export type OwnPunchStep =
+  | { name: 'site' }
+  | { name: 'missed_out'; pair: Pair }
+  | { name: 'outside_window' }
+  | { name: 'not_enrolled' }
+  | { name: 'location' }
+  | { name: 'capture'; method: Exclude<PunchMethod, 'gps'> }
+  | { name: 'result'; punch: QueuedPunch };
+
+interface FlowInputs {
+  type: PunchType;
+  option: SiteOption;
+  location: LocationWatch;
+  submission: PunchSubmission;
+}
+
+export interface OwnPunchFlow {
+  step: OwnPunchStep;
+  /** The pair whose missed out the user has confirmed. */
+  missedPair: Pair | null;
+  isUsableFix: (fix: LocationFix) => boolean;
+  showSiteStep: () => void;
+  /** Runs the checks that need no position, and moves on to the location step if they pass. */
+  startAttempt: () => void;
+  startSelfieFallback: () => void;
+  confirmMissedOut: (pair: Pair) => void;
+  handleLocationPass: (fix: LocationFix) => void;
+  handleCapture: (method: PunchMethod, photoFileName: string) => void;
+}
+
+/** The steps of the signed-in user's own punch. Checks come first, so nobody poses in vain. */
+export function useOwnPunchFlow({
+  type,
+  option,
+  location,
+  submission,
+}: FlowInputs): OwnPunchFlow {
+  const { user, role, policy, faceEnrolledAt } = useProfile();
+  const { schedule, liveDay } = useToday();
+  const [step, setStep] = useState<OwnPunchStep>({ name: 'site' });
+  const [missedPair, setMissedPair] = useState<Pair | null>(null);
+  const [isSelfieFallback, setIsSelfieFallback] = useState(false);
+  const subject: PunchSubject = {
+    ...user,
+    schedule,
+    latestPair: liveDay.latestPair,
+  };
+
+  // An "out" outside the window is refused wherever it is made, but is sent to record its time.
+  const isEvidenceOnly = (): boolean =>
+    type === 'out' && !isInsideWindow(subject, Date.now());
+  const isUsableFix = (fix: LocationFix): boolean =>
+    !policy.geofenceRequired ||
+    isInsideSite(fix, option.site) ||
+    isEvidenceOnly();
+
+  function startAttempt(): void {
+    const unclosedPair = getUnclosedPair(subject);
+    setIsSelfieFallback(false);
+    if (type === 'in' && !isInsideWindow(subject, Date.now())) {
+      setStep({ name: 'outside_window' });
+    } else if (
+      role.punchMethod === 'face' &&
+      !faceEnrolledAt &&
+      !isEvidenceOnly()
+    ) {
+      setStep({ name: 'not_enrolled' });
+    } else if (
+      type === 'in' &&
+      unclosedPair &&
+      unclosedPair.inAt !== missedPair?.inAt
+    ) {
+      setStep({ name: 'missed_out', pair: unclosedPair });
+    } else {
+      setStep({ name: 'location' });
+    }
+  }
+
+  function submitPunch(
+    fix: LocationFix,
+    method: PunchMethod,
+    photoFileName: string | null,
+  ): void {
+    const confirmMissedOut =
+      type === 'in' &&
+      missedPair !== null &&
+      isPairOpen(missedPair, Date.now());
+    const punch = submission.buildPunch({
+      subject,
+      type,
+      option,
+      fix,
+      method,
+      photoFileName,
+      confirmMissedOut,
+    });
+    setStep({ name: 'result', punch });
+    void submission.submitPunches([punch]);
+  }
+
+  return {
+    step,
+    missedPair,
+    isUsableFix,
+    startAttempt,
+    showSiteStep: () => setStep({ name: 'site' }),
+    startSelfieFallback() {
+      setIsSelfieFallback(true);
+      setStep({ name: 'location' });
+    },
+    confirmMissedOut(pair) {
+      setMissedPair(pair);
+      setStep({ name: 'location' });
+    },
+    handleLocationPass(fix) {
+      if (role.punchMethod === 'gps' || isEvidenceOnly()) {
+        submitPunch(fix, 'gps', null);
+      } else {
+        setStep({
+          name: 'capture',
+          method: isSelfieFallback ? 'selfie' : role.punchMethod,
+        });
+      }
+    },
+    handleCapture(method, photoFileName) {
+      const fix = location.findFreshFix(isUsableFix);
+      if (fix) {
+        submitPunch(fix, method, photoFileName);
+      } else {
+        submission.discardPhoto(photoFileName);
+        setStep({ name: 'location' });
+      }
+    },
+  };
+}

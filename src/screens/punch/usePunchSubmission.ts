@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import type { QueuedPunch } from '../../domain/queuedPunch';
+import { useAppServices } from '../../hooks/useAppServices';
+import { useProfile } from '../../hooks/useProfile';
+import { selectRejectedPunches } from '../../store/punchQueueSlice';
+import { buildQueuedPunch, type PunchDraft } from './punchSubject';
+
+export interface PunchSubmission {
+  /** `done` also when the server did not answer in time, and the punches are pending. */
+  status: 'sending' | 'done' | 'save_failed';
+  buildPunch: (draft: PunchDraft) => QueuedPunch;
+  /** Saves the punches and waits briefly for the server. After `save_failed`, call it again. */
+  submitPunches: (punches: QueuedPunch[]) => Promise<void>;
+  /** The refused punches that this flow has taken off the queue. */
+  dismissedPunches: QueuedPunch[];
+  /** Takes a refusal that the user has seen off the queue, unless the server has no record of it. */
+  dismissRefusal: (punch: QueuedPunch) => void;
+  discardPhoto: (photoFileName: string) => void;
+}
+
+export function usePunchSubmission(): PunchSubmission {
+  const { punchQueue, device, store } = useAppServices();
+  const { user } = useProfile();
+  const [status, setStatus] = useState<PunchSubmission['status']>('sending');
+  const [dismissedPunches, setDismissedPunches] = useState<QueuedPunch[]>([]);
+
+  async function submitPunches(punches: QueuedPunch[]): Promise<void> {
+    setStatus('sending');
+    try {
+      await Promise.all(punches.map(punchQueue.enqueuePunch));
+    } catch (error) {
+      device.crashReporter.reportError(error);
+      device.haptics.playFeedback('error');
+      setStatus('save_failed');
+      return;
+    }
+    const punchIds = punches.map(punch => punch.id);
+    await punchQueue.waitForDelivery(punchIds);
+    const hasRejection = selectRejectedPunches(store.getState()).some(
+      ({ id }) => punchIds.includes(id),
+    );
+    device.haptics.playFeedback(hasRejection ? 'error' : 'success');
+    setStatus('done');
+  }
+
+  return {
+    status,
+    submitPunches,
+    buildPunch: draft => buildQueuedPunch(draft, user.id, device.appInfo),
+    dismissedPunches,
+    dismissRefusal(punch) {
+      if (punch.delivery.status === 'rejected' && punch.delivery.isStored) {
+        setDismissedPunches(punches => [...punches, punch]);
+        punchQueue.dismissPunch(punch).catch(device.crashReporter.reportError);
+      }
+    },
+    discardPhoto(photoFileName) {
+      device.photoStore
+        .deletePhoto(photoFileName)
+        .catch(device.crashReporter.reportError);
+    },
+  };
+}
