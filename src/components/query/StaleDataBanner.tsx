@@ -1,18 +1,12 @@
-import type { TFunction } from 'i18next';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { formatAge } from '../../domain/formatAge';
+import { MINUTE_MS } from '../../domain/time';
 import { Banner } from '../feedback/Banner';
 import { ERROR_ICONS } from './ErrorState';
 import { getErrorKind, type QueryResult } from './queryResult';
-
-const MINUTE_MS = 60_000;
-const AGE_UNITS = [
-  { name: 'days', durationMs: 24 * 60 * MINUTE_MS },
-  { name: 'hours', durationMs: 60 * MINUTE_MS },
-  { name: 'minutes', durationMs: MINUTE_MS },
-] as const;
 
 interface StaleDataBannerProps {
   query: QueryResult<unknown>;
@@ -54,14 +48,4 @@ export function StaleDataBanner({
       style={style}
     />
   );
-}
-
-function formatAge(ageMs: number, t: TFunction): string {
-  const unit = AGE_UNITS.find(({ durationMs }) => ageMs >= durationMs);
-
-  return unit
-    ? t(`common.age.${unit.name}`, {
-        count: Math.floor(ageMs / unit.durationMs),
-      })
-    : t('common.age.justNow');
 }
