@@ -28,7 +28,10 @@ class AuditEntry(CompanyRecord):
 
     class Meta:
         verbose_name_plural = "audit entries"
-        indexes = [models.Index(name="audit_subject_at", fields=["subject", "-at"])]
+        indexes = [
+            models.Index(name="audit_subject_at", fields=["subject", "-at"]),
+            models.Index(name="audit_company_at", fields=["company", "-at"]),
+        ]
 
     def __str__(self) -> str:
         return self.get_action_display()

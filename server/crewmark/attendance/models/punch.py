@@ -51,6 +51,7 @@ class Punch(CompanyRecord):
         verbose_name_plural = "punches"
         indexes = [
             models.Index(name="punch_user_work_date", fields=["user", "work_date"]),
+            models.Index(name="punch_company_work_date", fields=["company", "work_date", "at"]),
             models.Index(
                 name="punch_flagged",
                 fields=["user", "at"],
