@@ -34,7 +34,7 @@ def send_due_emails(company: Company) -> None:
         due_notifications.update(email_due_at=None)
         return
     batch = due_notifications.select_related("user").order_by("email_due_at")[:MAX_EMAILS_PER_RUN]
-    backend = _create_backend(smtp_settings)
+    backend = create_email_backend(smtp_settings)
     try:
         _send_batch(list(batch), smtp_settings, backend)
     finally:
@@ -86,7 +86,7 @@ def _schedule_retry(notification: Notification, error: Exception) -> None:
     )
 
 
-def _create_backend(smtp_settings: SmtpSettings) -> EmailBackend:
+def create_email_backend(smtp_settings: SmtpSettings) -> EmailBackend:
     return EmailBackend(
         host=smtp_settings.host,
         port=smtp_settings.port,
