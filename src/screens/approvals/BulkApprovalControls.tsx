@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/controls/ButtonRow';
+import { Avatar } from '../../components/display/Avatar';
+import { ChoiceCard } from '../../components/forms/ChoiceCard';
+import { joinDetails } from '../../domain/formatter';
+import { getFlagLabel } from '../../domain/punchMessages';
+import type { ApprovalItem } from '../../store/endpoints/approvals';
+import { useApprovalText } from './useApprovalText';
+import type { BulkApproval } from './useBulkApproval';
+
+export function SelectableItem({
+  item,
+  bulk,
+}: {
+  item: ApprovalItem;
+  bulk: BulkApproval;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { getTitle, getSummary } = useApprovalText();
+  const flags = item.kind === 'punch' ? item.flags : [];
+
+  return (
+    <ChoiceCard
+      role="checkbox"
+      leading={<Avatar name={item.userName} />}
+      title={item.userName}
+      subtitle={joinDetails(
+        getTitle(item),
+        getSummary(item),
+        ...flags.map(flag => getFlagLabel(flag, t)),
+      )}
+      isSelected={bulk.selectedItems.includes(item)}
+      isDisabled={!item.canApprove || bulk.isApproving}
+      onPress={() => bulk.toggleItem(item)}
+    />
+  );
+}
+
+export function BulkApprovalFooter({
+  bulk,
+}: {
+  bulk: BulkApproval;
+}): ReactElement {
+  const { t } = useTranslation();
+  const selectedCount = bulk.selectedItems.length;
+
+  return (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t(
+          bulk.isEverythingSelected
+            ? 'approvals.selection.none'
+            : 'approvals.selection.all',
+        )}
+        isDisabled={bulk.isApproving}
+        onPress={bulk.toggleAll}
+      />
+      <Button
+        label={t('approvals.selection.approve', { selectedCount })}
+        isBusy={bulk.isApproving}
+        isDisabled={selectedCount === 0}
+        onPress={bulk.approveSelected}
+      />
+    </ButtonRow>
+  );
+}
