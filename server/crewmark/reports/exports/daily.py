@@ -1,0 +1,71 @@
+"""The `daily` layout: a row per person and work date."""
+
+from collections.abc import Iterator
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from django.utils import timezone
+
+from crewmark.companies.models import Company, Project
+from crewmark.reports.exports.columns import (
+    DURATION_COLUMNS,
+    PERSON_FIELDS_BY_COLUMN,
+    PERSON_ORDERING,
+    build_duration_cells,
+)
+from crewmark.reports.filters import ReportDays
+
+DAILY_HEADER = [
+    "date",
+    *PERSON_FIELDS_BY_COLUMN,
+    "projects",
+    "status",
+    "first_in",
+    "last_out",
+    *DURATION_COLUMNS,
+    "leave_type",
+    "leave_days",
+    "missed_out",
+    "punches_in_review",
+]
+DAY_FIELDS = [
+    "date",
+    "minutes_by_project_id",
+    "status",
+    "first_in",
+    "last_out",
+    "counted_minutes",
+    "overtime_minutes",
+    "leave_type",
+    "leave_day_count",
+    "missed_out_since",
+    "flagged_punch_count",
+]
+
+
+def iterate_daily_rows(days: ReportDays, company: Company) -> Iterator[list[object]]:
+    now = timezone.now()
+    zone = company.zone
+    projects = Project.objects.filter(company=company)
+    project_names = {str(project.id): project.name for project in projects}
+    person_fields = PERSON_FIELDS_BY_COLUMN.values()
+    records = days.order_by(*PERSON_ORDERING, "date").values(*person_fields, *DAY_FIELDS)
+    for day in records.iterator():
+        yield [
+            day["date"],
+            *[day[field] for field in person_fields],
+            " / ".join(sorted(project_names[key] for key in day["minutes_by_project_id"])),
+            day["status"],
+            _format_local_time(day["first_in"], zone),
+            _format_local_time(day["last_out"], zone),
+            *build_duration_cells(day["counted_minutes"], day["overtime_minutes"]),
+            day["leave_type"],
+            day["leave_day_count"],
+            int(day["missed_out_since"] is not None and day["missed_out_since"] <= now),
+            day["flagged_punch_count"],
+        ]
+
+
+def _format_local_time(instant: datetime | None, zone: ZoneInfo) -> str | None:
+    """Include the date, because a night shift ends after its work date."""
+    return None if instant is None else instant.astimezone(zone).strftime("%Y-%m-%d %H:%M")
