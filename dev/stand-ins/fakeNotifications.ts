@@ -45,6 +45,11 @@ export function createFakeNotifications(
       displayedById.delete(id);
       return Promise.resolve();
     },
+    cancelAllNotifications() {
+      scheduledById.clear();
+      displayedById.clear();
+      return Promise.resolve();
+    },
     listDisplayed: () => [...displayedById.values()],
     listScheduled: () => [...scheduledById.values()],
     async displayDueNotifications() {

@@ -28,6 +28,7 @@ export interface LocalNotifications {
   listScheduledIds: () => Promise<string[]>;
   /** Cancels a scheduled notification, or removes a displayed one from the tray. */
   cancelNotification: (id: string) => Promise<void>;
+  cancelAllNotifications: () => Promise<void>;
 }
 
 /** A subscription to the signed-in user's new notifications. */

@@ -26,7 +26,7 @@ export function listSiteOptions(
   openPair: Pair | null = null,
 ): SiteOption[] {
   const options = assignments
-    .filter(({ from, to }) => from <= workDate && workDate <= (to ?? workDate))
+    .filter(assignment => coversDate(assignment, workDate))
     .flatMap(({ project }) =>
       project.sites.map(site => buildOption(project, site)),
     );
@@ -95,4 +95,8 @@ function buildOption(
   site: SiteOption['site'],
 ): SiteOption {
   return { key: `${project.id}/${site.id}`, project, site };
+}
+
+export function coversDate({ from, to }: Assignment, date: string): boolean {
+  return from <= date && date <= (to ?? date);
 }

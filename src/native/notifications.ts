@@ -65,4 +65,5 @@ export const notifications: LocalNotifications = {
   },
   listScheduledIds: () => notifee.getTriggerNotificationIds(),
   cancelNotification: id => notifee.cancelNotification(id),
+  cancelAllNotifications: () => notifee.cancelAllNotifications(),
 };

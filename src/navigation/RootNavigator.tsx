@@ -6,6 +6,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectSessionStatus, selectUserId } from '../store/sessionSlice';
 import { useNavigationTheme } from '../theme/useNavigationTheme';
+import { NotificationTapHandler } from './NotificationTapHandler';
 import { ProfileGate } from './ProfileGate';
 import { SignedInNavigator } from './SignedInNavigator';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -31,6 +32,7 @@ export function RootNavigator(): ReactElement | null {
       {userId ? (
         <ProfileGate>
           <SignedInNavigator />
+          <NotificationTapHandler />
         </ProfileGate>
       ) : (
         <Stack.Navigator screenOptions={STACK_OPTIONS}>

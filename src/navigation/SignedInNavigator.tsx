@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SitesScreen } from '../screens/home/SitesScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { PunchScreen } from '../screens/punch/PunchScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { DayDetailScreen } from '../screens/timesheet/DayDetailScreen';
@@ -22,6 +23,7 @@ export function SignedInNavigator(): ReactElement {
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Timesheet" component={TimesheetScreen} />
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Group screenOptions={FLOW_OPTIONS}>
         <Stack.Screen name="Punch" component={PunchScreen} />
       </Stack.Group>

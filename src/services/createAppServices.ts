@@ -2,11 +2,17 @@ import type { i18n as I18n } from 'i18next';
 
 import { createApiClient, createPublicApiClient } from '../api/createApiClient';
 import type { DeviceServices } from '../device/DeviceServices';
+import type { PushGateway } from '../device/notifications';
 import { createI18n } from '../i18n/createI18n';
 import { resolveLanguage } from '../i18n/languages';
 import { type AppStore, createStore } from '../store/createStore';
 import { type AuthService, createAuthService } from './auth/createAuthService';
 import { createTokenStore, type TokenStore } from './auth/createTokenStore';
+import {
+  createEventStream,
+  type EventStream,
+} from './events/createEventStream';
+import { createPushSource } from './events/systemNotifications';
 import {
   createPunchQueue,
   type PunchQueue,
@@ -21,6 +27,8 @@ export interface AppServices {
   auth: AuthService;
   readCache: ReadCache;
   punchQueue: PunchQueue;
+  eventStream: EventStream;
+  pushGateway: PushGateway;
 }
 
 /** Wires the services together. Nothing runs until `startAppServices`. */
@@ -34,11 +42,13 @@ export function createAppServices(device: DeviceServices): AppServices {
   const apiClient = createApiClient(connection, tokenStore);
   const store = createStore(device.storage, { apiClient });
   const readCache = createReadCache(device, store);
+  const i18n = createI18n(resolveLanguage(device.appInfo.languageTags));
+  const eventStream = createEventStream(device, store, tokenStore);
 
   return {
     device,
     store,
-    i18n: createI18n(resolveLanguage(device.appInfo.languageTags)),
+    i18n,
     tokenStore,
     auth: createAuthService({
       device,
@@ -50,5 +60,9 @@ export function createAppServices(device: DeviceServices): AppServices {
     }),
     readCache,
     punchQueue: createPunchQueue(device, store, apiClient),
+    eventStream,
+    pushGateway: device.createPushGateway(
+      createPushSource(eventStream, store, i18n),
+    ),
   };
 }

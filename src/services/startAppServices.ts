@@ -6,9 +6,10 @@ import { api } from '../store/api';
 import { connectivityChanged } from '../store/connectivitySlice';
 import { selectPreferences } from '../store/preferencesSlice';
 import { selectUserId } from '../store/sessionSlice';
-import { watchState } from '../store/watchState';
+import { runStateEffect, watchState } from '../store/watchState';
 import type { AppServices } from './createAppServices';
 import { watchForeground } from './foreground';
+import { watchReminders } from './reminders/watchReminders';
 
 /** Restores what the phone has stored, and runs the background work until the result is called. */
 export function startAppServices(services: AppServices): Unsubscribe {
@@ -18,6 +19,9 @@ export function startAppServices(services: AppServices): Unsubscribe {
     services.punchQueue.cancelRetry,
     watchLanguage(services),
     ...watchSyncTriggers(services),
+    services.eventStream.watchEvents(),
+    runStateEffect(services.store, selectUserId, services.pushGateway.register),
+    ...watchReminders(services),
   ];
   return () => stopFunctions.forEach(stop => stop());
 }

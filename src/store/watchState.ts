@@ -18,3 +18,20 @@ export function watchState<Value>(
   listener(currentValue);
   return unsubscribe;
 }
+
+/** Keeps `startEffect` running while the selected key is not null, and restarts it for a new key. */
+export function runStateEffect(
+  store: AppStore,
+  selectKey: (state: RootState) => string | null,
+  startEffect: () => Unsubscribe,
+): Unsubscribe {
+  let stopEffect: Unsubscribe | undefined;
+  const unsubscribe = watchState(store, selectKey, key => {
+    stopEffect?.();
+    stopEffect = key === null ? undefined : startEffect();
+  });
+  return () => {
+    unsubscribe();
+    stopEffect?.();
+  };
+}

@@ -11,6 +11,7 @@ import type { LiveDay } from '../../domain/liveDay';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useProfile } from '../../hooks/useProfile';
 import { spacing } from '../../theme/tokens';
+import { NotificationBell } from '../notifications/NotificationBell';
 
 export function HomeHeader({ liveDay }: { liveDay: LiveDay }): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function HomeHeader({ liveDay }: { liveDay: LiveDay }): ReactElement {
           {formatDate(liveDay.date, 'long')}
         </Text>
       </View>
+      <NotificationBell />
     </View>
   );
 }

@@ -3,9 +3,11 @@ import { z } from 'zod';
 import {
   zAssignment,
   zDaySummary,
+  zPaginatedNotificationList,
   zProfile,
   zPunch,
   zToday,
+  zUnreadCount,
 } from '../../api/generated/zod.gen';
 
 const REQUEST_TIME_SHAPE = { requestedAt: z.number() };
@@ -18,6 +20,16 @@ export const CACHED_READ_SCHEMAS: Record<string, z.ZodType> = {
   getDay: zDaySummary.extend({ punches: z.array(zPunch) }),
   getProfile: zProfile,
   getToday: zToday.extend(REQUEST_TIME_SHAPE),
+  getUnreadNotificationCount: zUnreadCount,
   listDays: z.array(zDaySummary),
+  listNotifications: buildPagesSchema(zPaginatedNotificationList),
   listOwnAssignments: z.array(zAssignment),
+  listUpcomingLeaveDates: z.array(z.iso.date()),
 };
+
+function buildPagesSchema(pageSchema: z.ZodType): z.ZodType {
+  return z.object({
+    pages: z.array(pageSchema),
+    pageParams: z.array(z.number()),
+  });
+}

@@ -9,6 +9,7 @@ import type {
   Profile,
 } from '../../api/generated/types.gen';
 import { api, callApi } from '../api';
+import type { RootState } from '../createStore';
 
 export const profileApi = api.injectEndpoints({
   endpoints: build => ({
@@ -35,3 +36,16 @@ export const {
   useListOwnAssignmentsQuery,
   useUpdatePreferencesMutation,
 } = profileApi;
+
+const selectProfileQuery = profileApi.endpoints.getProfile.select();
+const selectAssignmentsQuery = profileApi.endpoints.listOwnAssignments.select();
+
+export function selectProfile(state: RootState): Profile | undefined {
+  return selectProfileQuery(state).data;
+}
+
+export function selectOwnAssignments(
+  state: RootState,
+): Assignment[] | undefined {
+  return selectAssignmentsQuery(state).data;
+}
