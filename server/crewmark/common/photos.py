@@ -1,6 +1,7 @@
 """Validates uploaded photos and re-encodes them for storage."""
 
 import hashlib
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 from typing import Any
@@ -18,6 +19,7 @@ MAX_UPLOAD_PIXELS = 25_000_000
 MAX_STORED_BYTES = 200_000
 MAX_STORED_SIDE_PX = 1280
 JPEG_QUALITY = 80
+UPRIGHT_ORIENTATION = 1
 
 
 @dataclass(frozen=True)
@@ -54,6 +56,9 @@ def decode_photo(content: bytes) -> Photo:
     except (OSError, SyntaxError, ValueError) as error:
         message = "file is not a complete JPEG, PNG or WebP image"
         raise serializers.ValidationError(message, code="invalid_image") from error
+    if 0 in image.size:
+        message = f"image is too narrow to scale to max_side_px={MAX_STORED_SIDE_PX}"
+        raise serializers.ValidationError(message, code="invalid_image")
     return Photo(image=image, sha256=hashlib.sha256(content).hexdigest())
 
 
@@ -72,5 +77,13 @@ def _remove_metadata(source: Image.Image) -> Image.Image:
     image = source.convert("RGB")
     image.info.clear()
     # `exif_transpose` rewrites every tag that it finds, and raises on a malformed one.
-    image.getexif()[ExifTags.Base.Orientation] = source.getexif().get(ExifTags.Base.Orientation, 1)
+    image.getexif()[ExifTags.Base.Orientation] = _read_orientation(source)
     return ImageOps.exif_transpose(image)
+
+
+def _read_orientation(image: Image.Image) -> object:
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation, UPRIGHT_ORIENTATION)
+    except (IndexError, SyntaxError, struct.error):
+        # The pixels are intact, so malformed EXIF is no reason to refuse a punch.
+        return UPRIGHT_ORIENTATION

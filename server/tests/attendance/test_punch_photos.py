@@ -70,6 +70,12 @@ def test_rotated_photo_with_mistyped_exif_tag_is_accepted(selfie_worker):
     assert post_selfie(selfie_worker, content).status_code == 201
 
 
+def test_photo_with_truncated_exif_is_accepted(selfie_worker):
+    content = encode_image(build_noise(), "PNG", exif=Image.Exif().tobytes()[:11])
+
+    assert post_selfie(selfie_worker, content).status_code == 201
+
+
 def test_selfie_without_photo_is_invalid(selfie_worker):
     assert post_punch(selfie_worker, method="selfie").json()["fields"] == {"photo": ["required"]}
 
@@ -80,6 +86,7 @@ def test_selfie_without_photo_is_invalid(selfie_worker):
         pytest.param(b"", "empty", id="empty"),
         pytest.param(b"<svg/>", "invalid_image", id="text"),
         pytest.param(encode_image(build_noise(), "GIF"), "invalid_image", id="GIF"),
+        pytest.param(encode_image(build_noise(32784, 12), "JPEG"), "invalid_image", id="narrow"),
         *(
             pytest.param(
                 encode_image(build_noise(), name)[:-500], "invalid_image", id=f"truncated {name}"
