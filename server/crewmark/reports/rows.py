@@ -1,15 +1,18 @@
 """Sorts a report's rows and loads a page of them."""
 
-from django.db.models import F, QuerySet
-from django.db.models.functions import Collate
+from zoneinfo import ZoneInfo
+
+from django.db.models import F, Func
+from django.db.models.functions import Collate, TruncTime
 
 from crewmark.attendance.models import DaySummary
 from crewmark.reports.filters import ReportDays
 
 # The database's own collation can be bytewise, which sorts "Álvaro" and "de Souza" after "Zoe".
 NAME_SORT_KEY = Collate("user__display_name", "und-x-icu")
+PERSON_ORDERING = (NAME_SORT_KEY, "user__username")
 
-SORT_KEYS: dict[str, F | Collate] = {
+SORT_KEYS: dict[str, F | Func] = {
     "date": F("date"),
     "displayName": NAME_SORT_KEY,
     "status": F("status"),
@@ -18,19 +21,18 @@ SORT_KEYS: dict[str, F | Collate] = {
     "workedMinutes": F("counted_minutes"),
     "overtimeMinutes": F("overtime_minutes"),
 }
-NULLABLE_SORT_NAMES = {"status", "firstIn", "lastOut"}
-ORDERINGS = [f"{sign}{name}" for name in SORT_KEYS for sign in ["", "-"]]
-DEFAULT_ORDERING = "-date"
+CLOCK_TIME_SORT_FIELDS = {"firstInTime": "first_in", "lastOutTime": "last_out"}
+ORDERINGS = [sign + name for name in [*SORT_KEYS, *CLOCK_TIME_SORT_FIELDS] for sign in ["", "-"]]
 
 
-def sort_row_ids(days: ReportDays, ordering: str) -> QuerySet[DaySummary, int]:
-    """Sort ids only, since a summary is wide. The order is total, so pages never overlap."""
+def sort_days(days: ReportDays, ordering: str, zone: ZoneInfo) -> ReportDays:
+    """Sort by `ordering`, with empty values last. The order is total, so pages never overlap."""
     name = ordering.removeprefix("-")
+    sort_key = SORT_KEYS.get(name) or TruncTime(CLOCK_TIME_SORT_FIELDS[name], tzinfo=zone)
     # NULLS LAST on the date would stop PostgreSQL from reading its index backwards.
-    nulls_last = True if name in NULLABLE_SORT_NAMES else None
-    sort_key = SORT_KEYS[name]
+    nulls_last = None if name == "date" else True
     first_key = sort_key.desc(nulls_last=nulls_last) if ordering.startswith("-") else sort_key.asc()
-    return days.order_by(first_key, NAME_SORT_KEY, "user_id", "-date").values_list("id", flat=True)
+    return days.order_by(first_key, *PERSON_ORDERING, "date")
 
 
 def load_rows(days: ReportDays, row_ids: list[int]) -> list[DaySummary]:

@@ -5,9 +5,9 @@ from rest_framework import serializers
 from crewmark.attendance.choices import DayStatus
 from crewmark.attendance.serializers.days import DaySummarySerializer
 from crewmark.common.serializers import DateRangeSerializer, NamedRecordSerializer
-from crewmark.reports.exports.services import ExportLayout
+from crewmark.reports.exports.services import DEFAULT_EXPORT_ORDERING, ExportLayout
 from crewmark.reports.filter_options import FilterOptions
-from crewmark.reports.rows import DEFAULT_ORDERING, ORDERINGS
+from crewmark.reports.rows import ORDERINGS
 from crewmark.reports.totals import Totals
 
 MAX_REPORT_DAY_COUNT = 366
@@ -35,11 +35,18 @@ class ReportFilterSerializer(DateRangeSerializer):
 
 
 class ReportQuerySerializer(ReportFilterSerializer):
-    ordering = serializers.ChoiceField(ORDERINGS, default=DEFAULT_ORDERING)
+    ordering = serializers.ChoiceField(
+        ORDERINGS,
+        default="-date",
+        help_text="`firstInTime` and `lastOutTime` compare the time of day, whatever the date.",
+    )
 
 
 class ExportQuerySerializer(ReportFilterSerializer):
     layout = serializers.ChoiceField(ExportLayout.choices, default=ExportLayout.DAILY.value)
+    ordering = serializers.ChoiceField(
+        ORDERINGS, default=DEFAULT_EXPORT_ORDERING, help_text="A summary is always by name."
+    )
 
 
 class ReportRowSerializer(DaySummarySerializer):

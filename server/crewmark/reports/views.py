@@ -12,7 +12,7 @@ from crewmark.common.views import validate_query
 from crewmark.reports.exports.services import export_report
 from crewmark.reports.filter_options import get_filter_options
 from crewmark.reports.filters import ReportFilter, build_team_scope, select_report_days
-from crewmark.reports.rows import load_rows, sort_row_ids
+from crewmark.reports.rows import load_rows, sort_days
 from crewmark.reports.serializers import (
     ExportQuerySerializer,
     ReportFilterOptionsSerializer,
@@ -38,8 +38,10 @@ class ReportView(APIView):
         record_absences(scope.company)
 
         days = select_report_days(scope, report_filter)
+        # A summary is a wide row, so only ids are sorted.
+        sorted_ids = sort_days(days, ordering, scope.company.zone).values_list("id", flat=True)
         paginator = NextPagePagination()
-        row_ids = paginator.paginate_queryset(sort_row_ids(days, ordering), request)
+        row_ids = paginator.paginate_queryset(sorted_ids, request)
         totals, date_totals = compute_totals(days, report_filter)
         page = {
             "results": load_rows(days, row_ids),
@@ -60,13 +62,14 @@ class ReportExportView(APIView):
     )
     def get(self, request: Request) -> StreamingHttpResponse:
         query = validate_query(request, ExportQuerySerializer)
-        layout = query.pop("layout")
+        layout, ordering = query.pop("layout"), query.pop("ordering")
         supervisor = get_caller(request)
         file = export_report(
             actor=supervisor,
             scope=build_team_scope(supervisor),
             report_filter=ReportFilter(**query),
             layout=layout,
+            ordering=ordering,
         )
         return build_csv_response(file.name, file.chunks)
 

@@ -1,14 +1,11 @@
 """What both export layouts share."""
 
-from crewmark.reports.rows import NAME_SORT_KEY
-
 PERSON_FIELDS_BY_COLUMN = {
     "username": "user__username",
     "display_name": "user__display_name",
     "department": "user__department__name",
     "designation": "user__designation__name",
 }
-PERSON_ORDERING = (NAME_SORT_KEY, "user__username")
 DURATION_COLUMNS = ["worked_minutes", "worked_hours", "overtime_minutes", "overtime_hours"]
 
 

@@ -10,10 +10,9 @@ from crewmark.companies.models import Company, Project
 from crewmark.reports.exports.columns import (
     DURATION_COLUMNS,
     PERSON_FIELDS_BY_COLUMN,
-    PERSON_ORDERING,
     build_duration_cells,
 )
-from crewmark.reports.filters import ReportDays
+from crewmark.reports.filters import ReportDays, ReportFilter
 
 DAILY_HEADER = [
     "date",
@@ -43,18 +42,22 @@ DAY_FIELDS = [
 ]
 
 
-def iterate_daily_rows(days: ReportDays, company: Company) -> Iterator[list[object]]:
+def iterate_daily_rows(
+    days: ReportDays, company: Company, report_filter: ReportFilter
+) -> Iterator[list[object]]:
     now = timezone.now()
     zone = company.zone
     projects = Project.objects.filter(company=company)
+    if report_filter.project_id:
+        projects = projects.filter(id=report_filter.project_id)
     project_names = {str(project.id): project.name for project in projects}
     person_fields = PERSON_FIELDS_BY_COLUMN.values()
-    records = days.order_by(*PERSON_ORDERING, "date").values(*person_fields, *DAY_FIELDS)
-    for day in records.iterator():
+    for day in days.values(*person_fields, *DAY_FIELDS).iterator():
+        project_ids = day["minutes_by_project_id"].keys() & project_names.keys()
         yield [
             day["date"],
             *[day[field] for field in person_fields],
-            " / ".join(sorted(project_names[key] for key in day["minutes_by_project_id"])),
+            " / ".join(sorted(project_names[project_id] for project_id in project_ids)),
             day["status"],
             _format_local_time(day["first_in"], zone),
             _format_local_time(day["last_out"], zone),

@@ -11,6 +11,9 @@ from crewmark.common.csv_writing import stream_csv
 from crewmark.reports.exports.daily import DAILY_HEADER, iterate_daily_rows
 from crewmark.reports.exports.summary import SUMMARY_HEADER, iterate_summary_rows
 from crewmark.reports.filters import ReportFilter, ReportScope, select_report_days
+from crewmark.reports.rows import sort_days
+
+DEFAULT_EXPORT_ORDERING = "displayName"
 
 
 class ExportLayout(models.TextChoices):
@@ -25,7 +28,12 @@ class ReportFile:
 
 
 def export_report(
-    *, actor: User, scope: ReportScope, report_filter: ReportFilter, layout: str
+    *,
+    actor: User,
+    scope: ReportScope,
+    report_filter: ReportFilter,
+    layout: str,
+    ordering: str = DEFAULT_EXPORT_ORDERING,
 ) -> ReportFile:
     """Audit the export and return its CSV file, whose rows are read as `chunks` is consumed."""
     company = scope.company
@@ -44,6 +52,7 @@ def export_report(
     if layout == ExportLayout.SUMMARY:
         chunks = stream_csv(SUMMARY_HEADER, iterate_summary_rows(days, company, report_filter))
     else:
-        chunks = stream_csv(DAILY_HEADER, iterate_daily_rows(days, company))
+        days = sort_days(days, ordering, company.zone)
+        chunks = stream_csv(DAILY_HEADER, iterate_daily_rows(days, company, report_filter))
     name = f"attendance-{layout}-{report_filter.start_date}-to-{report_filter.end_date}.csv"
     return ReportFile(name, chunks)

@@ -15,10 +15,10 @@ from crewmark.companies.models import Company
 from crewmark.reports.exports.columns import (
     DURATION_COLUMNS,
     PERSON_FIELDS_BY_COLUMN,
-    PERSON_ORDERING,
     build_duration_cells,
 )
 from crewmark.reports.filters import ReportDays, ReportFilter
+from crewmark.reports.rows import PERSON_ORDERING
 
 STATUS_AGGREGATES = {
     f"{status}_days": Count("date", filter=Q(status=status)) for status in DayStatus
