@@ -1004,6 +1004,237 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /api/v1/reports:
+    get:
+      operationId: getReport
+      parameters:
+      - in: query
+        name: departmentId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: designationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: ordering
+        schema:
+          enum:
+          - date
+          - -date
+          - displayName
+          - -displayName
+          - status
+          - -status
+          - firstIn
+          - -firstIn
+          - lastOut
+          - -lastOut
+          - workedMinutes
+          - -workedMinutes
+          - overtimeMinutes
+          - -overtimeMinutes
+          - firstInTime
+          - -firstInTime
+          - lastOutTime
+          - -lastOutTime
+          type: string
+          default: -date
+          minLength: 1
+        description: '`firstInTime` and `lastOutTime` compare the time of day, whatever
+          the date.'
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          default: 1
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          minimum: 1
+          default: 50
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        description: Counts only this project's minutes, and keeps the absences, leave
+          and overtime of the people assigned to it.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Each word must occur in the person's name, username, department
+          or designation, whatever its case and accents.
+      - in: query
+        name: status
+        schema:
+          enum:
+          - present
+          - late
+          - checked_out
+          - on_leave
+          - absent
+          type: string
+          minLength: 1
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/reports/export:
+    get:
+      operationId: exportReport
+      parameters:
+      - in: query
+        name: departmentId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: designationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: layout
+        schema:
+          enum:
+          - daily
+          - summary
+          type: string
+          default: daily
+          minLength: 1
+      - in: query
+        name: ordering
+        schema:
+          enum:
+          - date
+          - -date
+          - displayName
+          - -displayName
+          - status
+          - -status
+          - firstIn
+          - -firstIn
+          - lastOut
+          - -lastOut
+          - workedMinutes
+          - -workedMinutes
+          - overtimeMinutes
+          - -overtimeMinutes
+          - firstInTime
+          - -firstInTime
+          - lastOutTime
+          - -lastOutTime
+          type: string
+          default: displayName
+          minLength: 1
+        description: A summary is always by name.
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        description: Counts only this project's minutes, and keeps the absences, leave
+          and overtime of the people assigned to it.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Each word must occur in the person's name, username, department
+          or designation, whatever its case and accents.
+      - in: query
+        name: status
+        schema:
+          enum:
+          - present
+          - late
+          - checked_out
+          - on_leave
+          - absent
+          type: string
+          minLength: 1
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api/v1/reports/filter-options:
+    get:
+      operationId: getReportFilterOptions
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportFilterOptions'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api/v1/requests/{requestId}:
     get:
       operationId: getRequest
@@ -2174,6 +2405,17 @@ components:
       - pair
       - userId
       - userName
+    NamedRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
     Notification:
       type: object
       properties:
@@ -2793,6 +3035,220 @@ components:
           maxLength: 2000
       required:
       - refreshToken
+    ReportDateTotals:
+      type: object
+      properties:
+        rowCount:
+          type: integer
+        workedMinutes:
+          type: integer
+        overtimeMinutes:
+          type: integer
+        leaveDayCount:
+          type: number
+          format: double
+        presentCount:
+          type: integer
+        lateCount:
+          type: integer
+        checkedOutCount:
+          type: integer
+        onLeaveCount:
+          type: integer
+        absentCount:
+          type: integer
+        date:
+          type: string
+          format: date
+      required:
+      - absentCount
+      - checkedOutCount
+      - date
+      - lateCount
+      - leaveDayCount
+      - onLeaveCount
+      - overtimeMinutes
+      - presentCount
+      - rowCount
+      - workedMinutes
+    ReportFilterOptions:
+      type: object
+      properties:
+        departments:
+          type: array
+          items:
+            $ref: '#/components/schemas/NamedRecord'
+        designations:
+          type: array
+          items:
+            $ref: '#/components/schemas/NamedRecord'
+        projects:
+          type: array
+          items:
+            $ref: '#/components/schemas/NamedRecord'
+      required:
+      - departments
+      - designations
+      - projects
+    ReportPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportRow'
+        next:
+          type: string
+          nullable: true
+        totals:
+          allOf:
+          - $ref: '#/components/schemas/ReportTotals'
+          description: Covers the whole filter, not the page.
+        dateTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportDateTotals'
+          description: One per date in the range.
+      required:
+      - dateTotals
+      - next
+      - results
+      - totals
+    ReportRow:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        status:
+          allOf:
+          - $ref: '#/components/schemas/DayStatus'
+          nullable: true
+        punchState:
+          $ref: '#/components/schemas/PunchState'
+        firstIn:
+          type: string
+          format: date-time
+          nullable: true
+        lastOut:
+          type: string
+          format: date-time
+          nullable: true
+        workedMinutes:
+          type: integer
+        overtimeMinutes:
+          type: integer
+        pairs:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pair'
+        openPairStartedAt:
+          type: string
+          format: date-time
+          nullable: true
+        hasMissedOut:
+          type: boolean
+        flaggedPunchCount:
+          type: integer
+        leaveType:
+          allOf:
+          - $ref: '#/components/schemas/LeaveType'
+          nullable: true
+        isHalfDayLeave:
+          type: boolean
+        leaveDayCount:
+          type: number
+          format: double
+        holidayName:
+          type: string
+          nullable: true
+        isWorkingDay:
+          type: boolean
+        allowsAnyTime:
+          type: boolean
+        windows:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayWindow'
+        username:
+          type: string
+        displayName:
+          type: string
+        departmentId:
+          type: string
+          format: uuid
+          nullable: true
+        departmentName:
+          type: string
+          nullable: true
+        designationId:
+          type: string
+          format: uuid
+          nullable: true
+        designationName:
+          type: string
+          nullable: true
+      required:
+      - allowsAnyTime
+      - date
+      - departmentId
+      - departmentName
+      - designationId
+      - designationName
+      - displayName
+      - firstIn
+      - flaggedPunchCount
+      - hasMissedOut
+      - holidayName
+      - isHalfDayLeave
+      - isWorkingDay
+      - lastOut
+      - leaveDayCount
+      - leaveType
+      - openPairStartedAt
+      - overtimeMinutes
+      - pairs
+      - punchState
+      - status
+      - userId
+      - username
+      - windows
+      - workedMinutes
+    ReportTotals:
+      type: object
+      properties:
+        rowCount:
+          type: integer
+        workedMinutes:
+          type: integer
+        overtimeMinutes:
+          type: integer
+        leaveDayCount:
+          type: number
+          format: double
+        presentCount:
+          type: integer
+        lateCount:
+          type: integer
+        checkedOutCount:
+          type: integer
+        onLeaveCount:
+          type: integer
+        absentCount:
+          type: integer
+      required:
+      - absentCount
+      - checkedOutCount
+      - lateCount
+      - leaveDayCount
+      - onLeaveCount
+      - overtimeMinutes
+      - presentCount
+      - rowCount
+      - workedMinutes
     RequestApprover:
       type: object
       properties:

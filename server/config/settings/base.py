@@ -6,6 +6,8 @@ from pathlib import Path
 import django_stubs_ext
 import environ
 
+from config.settings.backoffice import *
+
 env = environ.Env()
 
 # Allows `ModelAdmin[Site]` and similar generic annotations at run time.
@@ -14,6 +16,11 @@ django_stubs_ext.monkeypatch()
 BASE_DIR = Path(__file__).resolve().parents[2]
 
 INSTALLED_APPS = [
+    # The first four are in the order in which their templates override each other.
+    "crewmark.backoffice",
+    "unfold.apps.BasicAppConfig",
+    "unfold.contrib.filters",
+    "django.contrib.admin",
     "django.contrib.auth",
     "django.contrib.contenttypes",
     "django.contrib.messages",

@@ -370,6 +370,11 @@ export type MissedOut = {
     pair: Pair;
 };
 
+export type NamedRecord = {
+    id: string;
+    name: string;
+};
+
 export type Notification = {
     id: string;
     userId: string;
@@ -584,6 +589,78 @@ export type PunchType = 'in' | 'out';
 
 export type RefreshTokenRequest = {
     refreshToken: string;
+};
+
+export type ReportDateTotals = {
+    rowCount: number;
+    workedMinutes: number;
+    overtimeMinutes: number;
+    leaveDayCount: number;
+    presentCount: number;
+    lateCount: number;
+    checkedOutCount: number;
+    onLeaveCount: number;
+    absentCount: number;
+    date: string;
+};
+
+export type ReportFilterOptions = {
+    departments: Array<NamedRecord>;
+    designations: Array<NamedRecord>;
+    projects: Array<NamedRecord>;
+};
+
+export type ReportPage = {
+    results: Array<ReportRow>;
+    next: string | null;
+    /**
+     * Covers the whole filter, not the page.
+     */
+    totals: ReportTotals;
+    /**
+     * One per date in the range.
+     */
+    dateTotals: Array<ReportDateTotals>;
+};
+
+export type ReportRow = {
+    userId: string;
+    date: string;
+    status: DayStatus | null;
+    punchState: PunchState;
+    firstIn: string | null;
+    lastOut: string | null;
+    workedMinutes: number;
+    overtimeMinutes: number;
+    pairs: Array<Pair>;
+    openPairStartedAt: string | null;
+    hasMissedOut: boolean;
+    flaggedPunchCount: number;
+    leaveType: LeaveType | null;
+    isHalfDayLeave: boolean;
+    leaveDayCount: number;
+    holidayName: string | null;
+    isWorkingDay: boolean;
+    allowsAnyTime: boolean;
+    windows: Array<DayWindow>;
+    username: string;
+    displayName: string;
+    departmentId: string | null;
+    departmentName: string | null;
+    designationId: string | null;
+    designationName: string | null;
+};
+
+export type ReportTotals = {
+    rowCount: number;
+    workedMinutes: number;
+    overtimeMinutes: number;
+    leaveDayCount: number;
+    presentCount: number;
+    lateCount: number;
+    checkedOutCount: number;
+    onLeaveCount: number;
+    absentCount: number;
 };
 
 export type RequestApprover = {
@@ -830,6 +907,47 @@ export type PunchReviewWritable = {
     punch: PunchWritable;
     canApprove: boolean;
     canReject: boolean;
+};
+
+export type ReportPageWritable = {
+    results: Array<ReportRowWritable>;
+    next: string | null;
+    /**
+     * Covers the whole filter, not the page.
+     */
+    totals: ReportTotals;
+    /**
+     * One per date in the range.
+     */
+    dateTotals: Array<ReportDateTotals>;
+};
+
+export type ReportRowWritable = {
+    userId: string;
+    date: string;
+    status: DayStatus | null;
+    punchState: PunchState;
+    firstIn: string | null;
+    lastOut: string | null;
+    workedMinutes: number;
+    overtimeMinutes: number;
+    pairs: Array<PairWritable>;
+    openPairStartedAt: string | null;
+    hasMissedOut: boolean;
+    flaggedPunchCount: number;
+    leaveType: LeaveType | null;
+    isHalfDayLeave: boolean;
+    leaveDayCount: number;
+    holidayName: string | null;
+    isWorkingDay: boolean;
+    allowsAnyTime: boolean;
+    windows: Array<DayWindow>;
+    username: string;
+    displayName: string;
+    departmentId: string | null;
+    departmentName: string | null;
+    designationId: string | null;
+    designationName: string | null;
 };
 
 export type TeamMemberWritable = {
@@ -1730,6 +1848,111 @@ export type ReviewPunchResponses = {
 };
 
 export type ReviewPunchResponse = ReviewPunchResponses[keyof ReviewPunchResponses];
+
+export type GetReportData = {
+    body?: never;
+    path?: never;
+    query: {
+        departmentId?: string;
+        designationId?: string;
+        from: string;
+        /**
+         * `firstInTime` and `lastOutTime` compare the time of day, whatever the date.
+         */
+        ordering?: 'date' | '-date' | 'displayName' | '-displayName' | 'status' | '-status' | 'firstIn' | '-firstIn' | 'lastOut' | '-lastOut' | 'workedMinutes' | '-workedMinutes' | 'overtimeMinutes' | '-overtimeMinutes' | 'firstInTime' | '-firstInTime' | 'lastOutTime' | '-lastOutTime';
+        page?: number;
+        pageSize?: number;
+        /**
+         * Counts only this project's minutes, and keeps the absences, leave and overtime of the people assigned to it.
+         */
+        projectId?: string;
+        /**
+         * Each word must occur in the person's name, username, department or designation, whatever its case and accents.
+         */
+        search?: string;
+        status?: 'present' | 'late' | 'checked_out' | 'on_leave' | 'absent';
+        to: string;
+    };
+    url: '/api/v1/reports';
+};
+
+export type GetReportErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type GetReportError = GetReportErrors[keyof GetReportErrors];
+
+export type GetReportResponses = {
+    200: ReportPage;
+};
+
+export type GetReportResponse = GetReportResponses[keyof GetReportResponses];
+
+export type ExportReportData = {
+    body?: never;
+    path?: never;
+    query: {
+        departmentId?: string;
+        designationId?: string;
+        from: string;
+        layout?: 'daily' | 'summary';
+        /**
+         * A summary is always by name.
+         */
+        ordering?: 'date' | '-date' | 'displayName' | '-displayName' | 'status' | '-status' | 'firstIn' | '-firstIn' | 'lastOut' | '-lastOut' | 'workedMinutes' | '-workedMinutes' | 'overtimeMinutes' | '-overtimeMinutes' | 'firstInTime' | '-firstInTime' | 'lastOutTime' | '-lastOutTime';
+        /**
+         * Counts only this project's minutes, and keeps the absences, leave and overtime of the people assigned to it.
+         */
+        projectId?: string;
+        /**
+         * Each word must occur in the person's name, username, department or designation, whatever its case and accents.
+         */
+        search?: string;
+        status?: 'present' | 'late' | 'checked_out' | 'on_leave' | 'absent';
+        to: string;
+    };
+    url: '/api/v1/reports/export';
+};
+
+export type ExportReportErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type ExportReportError = ExportReportErrors[keyof ExportReportErrors];
+
+export type ExportReportResponses = {
+    200: string;
+};
+
+export type ExportReportResponse = ExportReportResponses[keyof ExportReportResponses];
+
+export type GetReportFilterOptionsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/api/v1/reports/filter-options';
+};
+
+export type GetReportFilterOptionsErrors = {
+    /**
+     * The request was refused.
+     */
+    '4XX': ErrorBody;
+};
+
+export type GetReportFilterOptionsError = GetReportFilterOptionsErrors[keyof GetReportFilterOptionsErrors];
+
+export type GetReportFilterOptionsResponses = {
+    200: ReportFilterOptions;
+};
+
+export type GetReportFilterOptionsResponse = GetReportFilterOptionsResponses[keyof GetReportFilterOptionsResponses];
 
 export type GetRequestData = {
     body?: never;

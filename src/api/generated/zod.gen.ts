@@ -179,6 +179,11 @@ export const zMessageParams = z.object({
     comment: z.string().optional()
 });
 
+export const zNamedRecord = z.object({
+    id: z.uuid(),
+    name: z.string()
+});
+
 export const zNotification = z.object({
     id: z.uuid(),
     userId: z.uuid(),
@@ -402,6 +407,72 @@ export const zPunchSubmissionRequest = z.object({
 
 export const zRefreshTokenRequest = z.object({
     refreshToken: z.string().min(1).max(2000)
+});
+
+export const zReportDateTotals = z.object({
+    rowCount: z.int(),
+    workedMinutes: z.int(),
+    overtimeMinutes: z.int(),
+    leaveDayCount: z.number(),
+    presentCount: z.int(),
+    lateCount: z.int(),
+    checkedOutCount: z.int(),
+    onLeaveCount: z.int(),
+    absentCount: z.int(),
+    date: z.iso.date()
+});
+
+export const zReportFilterOptions = z.object({
+    departments: z.array(zNamedRecord),
+    designations: z.array(zNamedRecord),
+    projects: z.array(zNamedRecord)
+});
+
+export const zReportRow = z.object({
+    userId: z.uuid(),
+    date: z.iso.date(),
+    status: zDayStatus.nullable(),
+    punchState: zPunchState,
+    firstIn: z.iso.datetime({ offset: true }).nullable(),
+    lastOut: z.iso.datetime({ offset: true }).nullable(),
+    workedMinutes: z.int(),
+    overtimeMinutes: z.int(),
+    pairs: z.array(zPair),
+    openPairStartedAt: z.iso.datetime({ offset: true }).nullable(),
+    hasMissedOut: z.boolean(),
+    flaggedPunchCount: z.int(),
+    leaveType: zLeaveType.nullable(),
+    isHalfDayLeave: z.boolean(),
+    leaveDayCount: z.number(),
+    holidayName: z.string().nullable(),
+    isWorkingDay: z.boolean(),
+    allowsAnyTime: z.boolean(),
+    windows: z.array(zDayWindow),
+    username: z.string(),
+    displayName: z.string(),
+    departmentId: z.uuid().nullable(),
+    departmentName: z.string().nullable(),
+    designationId: z.uuid().nullable(),
+    designationName: z.string().nullable()
+});
+
+export const zReportTotals = z.object({
+    rowCount: z.int(),
+    workedMinutes: z.int(),
+    overtimeMinutes: z.int(),
+    leaveDayCount: z.number(),
+    presentCount: z.int(),
+    lateCount: z.int(),
+    checkedOutCount: z.int(),
+    onLeaveCount: z.int(),
+    absentCount: z.int()
+});
+
+export const zReportPage = z.object({
+    results: z.array(zReportRow),
+    next: z.string().nullable(),
+    totals: zReportTotals,
+    dateTotals: z.array(zReportDateTotals)
 });
 
 export const zRequestStatus = z.enum([
@@ -773,6 +844,41 @@ export const zPaginatedPunchReviewListWritable = z.object({
     next: z.string().nullable()
 });
 
+export const zReportRowWritable = z.object({
+    userId: z.uuid(),
+    date: z.iso.date(),
+    status: zDayStatus.nullable(),
+    punchState: zPunchState,
+    firstIn: z.iso.datetime({ offset: true }).nullable(),
+    lastOut: z.iso.datetime({ offset: true }).nullable(),
+    workedMinutes: z.int(),
+    overtimeMinutes: z.int(),
+    pairs: z.array(zPairWritable),
+    openPairStartedAt: z.iso.datetime({ offset: true }).nullable(),
+    hasMissedOut: z.boolean(),
+    flaggedPunchCount: z.int(),
+    leaveType: zLeaveType.nullable(),
+    isHalfDayLeave: z.boolean(),
+    leaveDayCount: z.number(),
+    holidayName: z.string().nullable(),
+    isWorkingDay: z.boolean(),
+    allowsAnyTime: z.boolean(),
+    windows: z.array(zDayWindow),
+    username: z.string(),
+    displayName: z.string(),
+    departmentId: z.uuid().nullable(),
+    departmentName: z.string().nullable(),
+    designationId: z.uuid().nullable(),
+    designationName: z.string().nullable()
+});
+
+export const zReportPageWritable = z.object({
+    results: z.array(zReportRowWritable),
+    next: z.string().nullable(),
+    totals: zReportTotals,
+    dateTotals: z.array(zReportDateTotals)
+});
+
 export const zTeamMemberWritable = z.object({
     id: z.uuid(),
     displayName: z.string(),
@@ -896,6 +1002,12 @@ export const zGetPunchPhotoResponse = z.string();
 export const zGetPunchReviewResponse = zPunchReview;
 
 export const zReviewPunchResponse = zPunch;
+
+export const zGetReportResponse = zReportPage;
+
+export const zExportReportResponse = z.string();
+
+export const zGetReportFilterOptionsResponse = zReportFilterOptions;
 
 export const zGetRequestResponse = zAnyRequest;
 
