@@ -4,6 +4,9 @@ import { SitesScreen } from '../screens/home/SitesScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { PunchScreen } from '../screens/punch/PunchScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
+import { AuditTrailScreen } from '../screens/team/audit/AuditTrailScreen';
+import { EnrolFaceScreen } from '../screens/team/enrol/EnrolFaceScreen';
+import { MemberDetailScreen } from '../screens/team/member/MemberDetailScreen';
 import { DayDetailScreen } from '../screens/timesheet/DayDetailScreen';
 import { TimesheetScreen } from '../screens/timesheet/TimesheetScreen';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -24,8 +27,11 @@ export function SignedInNavigator(): ReactElement {
       <Stack.Screen name="Timesheet" component={TimesheetScreen} />
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
+      <Stack.Screen name="AuditTrail" component={AuditTrailScreen} />
       <Stack.Group screenOptions={FLOW_OPTIONS}>
         <Stack.Screen name="Punch" component={PunchScreen} />
+        <Stack.Screen name="EnrolFace" component={EnrolFaceScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -6,12 +6,14 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProfile } from '../hooks/useProfile';
 import { useToday } from '../hooks/useToday';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { TeamBoardScreen } from '../screens/team/board/TeamBoardScreen';
 import { TimesheetScreen } from '../screens/timesheet/TimesheetScreen';
 import type { TabParamList } from '../types/navigation';
 import { TabBar } from './tab-bar/TabBar';
@@ -38,6 +40,15 @@ export function TabNavigator(): ReactElement {
             name="TimesheetTab"
             component={TimesheetScreen}
             options={buildTabOptions(t('timesheet.title'), CalendarDays)}
+          />
+        </Tab.Group>
+      )}
+      {role.isSupervisor && (
+        <Tab.Group>
+          <Tab.Screen
+            name="TeamTab"
+            component={TeamBoardScreen}
+            options={buildTabOptions(t('team.title'), Users)}
           />
         </Tab.Group>
       )}

@@ -10,6 +10,7 @@ import { useToday } from '../../hooks/useToday';
 import { api, TAG_TYPES } from '../../store/api';
 import { useGetTodayQuery } from '../../store/endpoints/attendance';
 import { useAppDispatch } from '../../store/hooks';
+import { TeamCard } from '../team/board/TeamCard';
 import { HomeHeader } from './HomeHeader';
 import { MissedOutBanner } from './MissedOutBanner';
 import { OwnShortcuts } from './OwnShortcuts';
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactElement {
       )}
       <SiteCard liveDay={liveDay} />
       {role.isSupervisor ? <OwnShortcuts /> : <WeekCard liveDay={liveDay} />}
+      {role.isSupervisor && <TeamCard />}
     </Screen>
   );
 }

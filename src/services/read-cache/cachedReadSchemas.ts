@@ -6,6 +6,8 @@ import {
   zPaginatedNotificationList,
   zProfile,
   zPunch,
+  zTeamBoard,
+  zTeamMember,
   zToday,
   zUnreadCount,
 } from '../../api/generated/zod.gen';
@@ -19,6 +21,8 @@ const REQUEST_TIME_SHAPE = { requestedAt: z.number() };
 export const CACHED_READ_SCHEMAS: Record<string, z.ZodType> = {
   getDay: zDaySummary.extend({ punches: z.array(zPunch) }),
   getProfile: zProfile,
+  getTeamBoard: zTeamBoard.extend(REQUEST_TIME_SHAPE),
+  getTeamMember: zTeamMember,
   getToday: zToday.extend(REQUEST_TIME_SHAPE),
   getUnreadNotificationCount: zUnreadCount,
   listDays: z.array(zDaySummary),
