@@ -42,7 +42,10 @@ export function createApiClient(
 
   instance.interceptors.response.use(undefined, async (error: unknown) => {
     const refusedToken = getRefusedToken(error);
-    const token = refusedToken ? await renewToken(refusedToken) : null;
+    // A failed renewal reports the original 401. Its own 4xx would look like a refused punch.
+    const token = refusedToken
+      ? await renewToken(refusedToken).catch(() => null)
+      : null;
     if (!token || !isAxiosError(error) || !error.config) {
       throw error;
     }
