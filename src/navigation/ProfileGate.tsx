@@ -9,6 +9,7 @@ import { Screen } from '../components/screen/Screen';
 import { useAppServices } from '../hooks/useAppServices';
 import { ProfileContext } from '../hooks/useProfile';
 import { useGetTodayQuery } from '../store/endpoints/attendance';
+import { useListDirectReportsQuery } from '../store/endpoints/directReports';
 import {
   useGetProfileQuery,
   useListOwnAssignmentsQuery,
@@ -25,6 +26,9 @@ export function ProfileGate({
   const profileQuery = useGetProfileQuery();
   useGetTodayQuery();
   useListOwnAssignmentsQuery();
+  useListDirectReportsQuery(undefined, {
+    skip: !profileQuery.data?.role.isSupervisor,
+  });
 
   if (profileQuery.data) {
     return (

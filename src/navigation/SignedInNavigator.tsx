@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SitesScreen } from '../screens/home/SitesScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { ProxyPunchScreen } from '../screens/punch/ProxyPunchScreen';
 import { PunchScreen } from '../screens/punch/PunchScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { AuditTrailScreen } from '../screens/team/audit/AuditTrailScreen';
@@ -31,6 +32,7 @@ export function SignedInNavigator(): ReactElement {
       <Stack.Screen name="AuditTrail" component={AuditTrailScreen} />
       <Stack.Group screenOptions={FLOW_OPTIONS}>
         <Stack.Screen name="Punch" component={PunchScreen} />
+        <Stack.Screen name="ProxyPunch" component={ProxyPunchScreen} />
         <Stack.Screen name="EnrolFace" component={EnrolFaceScreen} />
       </Stack.Group>
     </Stack.Navigator>

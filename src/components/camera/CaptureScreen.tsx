@@ -8,6 +8,7 @@ import { useDeviceServices } from '../../device/DeviceServicesContext';
 import type { CameraHandle, CameraViewProps } from '../../device/views';
 import { usePermission } from '../../hooks/usePermission';
 import { ThemeProvider } from '../../theme/ThemeProvider';
+import type { LabelledAction } from '../controls/Touchable';
 import { Instruction } from '../feedback/Instruction';
 import { MessageScreen } from '../screen/MessageScreen';
 import { Screen } from '../screen/Screen';
@@ -22,6 +23,8 @@ interface CaptureScreenProps {
   /** Shown above the picture, such as a chip with the site's name. */
   badge?: ReactNode;
   initialFacing: CameraViewProps['facing'];
+  /** Shown beside the shutter. */
+  skipAction?: LabelledAction;
   /** Receives a compressed photo in the photo store. The caller deletes it or queues it. */
   onCapture: (photoFileName: string) => void;
   onClose: () => void;
@@ -34,6 +37,7 @@ export function CaptureScreen({
   hint,
   badge,
   initialFacing,
+  skipAction,
   onCapture,
   onClose,
 }: CaptureScreenProps): ReactElement {
@@ -96,6 +100,7 @@ export function CaptureScreen({
         footer={
           <ShutterBar
             isReady={status === 'ready'}
+            skipAction={skipAction}
             onCapture={() =>
               cameraRef.current &&
               capturePhoto(cameraRef.current).catch(handleError)

@@ -5,26 +5,35 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../theme/ThemeProvider';
 import { IconButton } from '../controls/IconButton';
-import { type PressHandler, Touchable } from '../controls/Touchable';
+import { LinkButton } from '../controls/LinkButton';
+import {
+  type LabelledAction,
+  type PressHandler,
+  Touchable,
+} from '../controls/Touchable';
 import { Circle } from '../display/Circle';
 
 interface ShutterBarProps {
   isReady: boolean;
   onCapture: PressHandler;
   onSwitchCamera: PressHandler;
+  skipAction?: LabelledAction;
 }
 
 export function ShutterBar({
   isReady,
   onCapture,
   onSwitchCamera,
+  skipAction,
 }: ShutterBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
     <View style={styles.bar}>
-      <View style={styles.side} />
+      <View style={styles.side}>
+        {skipAction && <LinkButton {...skipAction} isDisabled={!isReady} />}
+      </View>
       <Touchable
         aria-label={t('punch.camera.takePhoto')}
         disabled={!isReady}

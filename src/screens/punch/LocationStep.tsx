@@ -8,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/controls/Button';
+import type { LabelledAction } from '../../components/controls/Touchable';
 import { Instruction } from '../../components/feedback/Instruction';
 import { Screen } from '../../components/screen/Screen';
 import type { LocationFix } from '../../device/location';
@@ -23,7 +24,8 @@ interface LocationStepProps {
   isUsableFix: (fix: LocationFix) => boolean;
   /** Called as soon as there is a usable fix. It must move the flow to another step. */
   onPass: (fix: LocationFix) => void;
-  onChooseSite: () => void;
+  /** The way out for a user who cannot pass. */
+  exitAction: LabelledAction;
   /** Shown under a failed check. */
   children?: ReactNode;
 }
@@ -34,7 +36,7 @@ export function LocationStep({
   location,
   isUsableFix,
   onPass,
-  onChooseSite,
+  exitAction,
   children,
 }: LocationStepProps): ReactElement {
   const { t } = useTranslation();
@@ -62,11 +64,7 @@ export function LocationStep({
             isBusy={!fix && !isUnavailable}
             onPress={location.restartWatch}
           />
-          <Button
-            variant="text"
-            label={t('punch.location.chooseSite')}
-            onPress={onChooseSite}
-          />
+          <Button variant="text" {...exitAction} />
         </>
       }
     >

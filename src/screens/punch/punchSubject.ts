@@ -46,6 +46,14 @@ export function isInsideWindow(
   return findWorkDate(schedule, now) !== null;
 }
 
+/** An "out" outside the window is refused wherever it is made, but is sent to record its time. */
+export function isEvidenceOnly(
+  subject: PunchSubject,
+  type: PunchType,
+): boolean {
+  return type === 'out' && !isInsideWindow(subject, Date.now());
+}
+
 export function getOpenPair(
   { latestPair }: PunchSubject,
   now: number,

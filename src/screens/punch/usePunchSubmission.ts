@@ -3,7 +3,11 @@ import { useState } from 'react';
 import type { QueuedPunch } from '../../domain/queuedPunch';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useProfile } from '../../hooks/useProfile';
-import { selectRejectedPunches } from '../../store/punchQueueSlice';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectQueuedPunches,
+  selectRejectedPunches,
+} from '../../store/punchQueueSlice';
 import { buildQueuedPunch, type PunchDraft } from './punchSubject';
 
 export interface PunchSubmission {
@@ -11,7 +15,12 @@ export interface PunchSubmission {
   status: 'sending' | 'done' | 'save_failed';
   buildPunch: (draft: PunchDraft) => QueuedPunch;
   /** Saves the punches and waits briefly for the server. After `save_failed`, call it again. */
-  submitPunches: (punches: QueuedPunch[]) => Promise<void>;
+  submitPunches: (
+    punches: QueuedPunch[],
+    onSaved?: () => void,
+  ) => Promise<void>;
+  /** Returns a submitted punch as it stands now, so a pending result turns into the server's. */
+  getCurrentPunch: (punch: QueuedPunch) => QueuedPunch;
   /** The refused punches that this flow has taken off the queue. */
   dismissedPunches: QueuedPunch[];
   /** Takes a refusal that the user has seen off the queue, unless the server has no record of it. */
@@ -22,10 +31,14 @@ export interface PunchSubmission {
 export function usePunchSubmission(): PunchSubmission {
   const { punchQueue, device, store } = useAppServices();
   const { user } = useProfile();
+  const queuedPunches = useAppSelector(selectQueuedPunches);
   const [status, setStatus] = useState<PunchSubmission['status']>('sending');
   const [dismissedPunches, setDismissedPunches] = useState<QueuedPunch[]>([]);
 
-  async function submitPunches(punches: QueuedPunch[]): Promise<void> {
+  async function submitPunches(
+    punches: QueuedPunch[],
+    onSaved?: () => void,
+  ): Promise<void> {
     setStatus('sending');
     try {
       await Promise.all(punches.map(punchQueue.enqueuePunch));
@@ -35,6 +48,7 @@ export function usePunchSubmission(): PunchSubmission {
       setStatus('save_failed');
       return;
     }
+    onSaved?.();
     const punchIds = punches.map(punch => punch.id);
     await punchQueue.waitForDelivery(punchIds);
     const hasRejection = selectRejectedPunches(store.getState()).some(
@@ -47,6 +61,10 @@ export function usePunchSubmission(): PunchSubmission {
   return {
     status,
     submitPunches,
+    getCurrentPunch: punch =>
+      [...dismissedPunches, ...queuedPunches].find(
+        ({ id }) => id === punch.id,
+      ) ?? punch,
     buildPunch: draft => buildQueuedPunch(draft, user.id, device.appInfo),
     dismissedPunches,
     dismissRefusal(punch) {

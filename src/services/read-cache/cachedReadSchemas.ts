@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   zAssignment,
   zDaySummary,
+  zDirectReport,
   zPaginatedNotificationList,
   zProfile,
   zPunch,
@@ -26,6 +27,10 @@ export const CACHED_READ_SCHEMAS: Record<string, z.ZodType> = {
   getToday: zToday.extend(REQUEST_TIME_SHAPE),
   getUnreadNotificationCount: zUnreadCount,
   listDays: z.array(zDaySummary),
+  listDirectReports: z.object({
+    members: z.array(zDirectReport),
+    ...REQUEST_TIME_SHAPE,
+  }),
   listNotifications: buildPagesSchema(zPaginatedNotificationList),
   listOwnAssignments: z.array(zAssignment),
   listUpcomingLeaveDates: z.array(z.iso.date()),

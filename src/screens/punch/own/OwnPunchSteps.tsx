@@ -104,7 +104,10 @@ export function OwnPunchSteps({
             choice.setOption(option);
             flow.handleLocationPass(fix);
           }}
-          onChooseSite={flow.showSiteStep}
+          exitAction={{
+            label: t('punch.location.chooseSite'),
+            onPress: flow.showSiteStep,
+          }}
         >
           {choice.type === 'out' && (
             <Banner

@@ -3,8 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import type { QueuedPunch } from '../../../domain/queuedPunch';
 import { findWorkDate } from '../../../domain/schedule';
 import { useToday } from '../../../hooks/useToday';
-import { useAppSelector } from '../../../store/hooks';
-import { selectQueuedPunches } from '../../../store/punchQueueSlice';
 import type { PunchSubmission } from '../usePunchSubmission';
 import { OutsideWindowStep } from './BlockedSteps';
 import { RecordedResult } from './RecordedResult';
@@ -19,7 +17,6 @@ interface ResultStepProps {
   onRequestCorrection: (date: string) => void;
 }
 
-/** Follows the punch in the queue, so a pending result turns into the server's when it arrives. */
 export function ResultStep({
   header,
   submittedPunch,
@@ -28,11 +25,7 @@ export function ResultStep({
   onRequestCorrection,
 }: ResultStepProps): ReactElement {
   const { schedule } = useToday();
-  const queuedPunches = useAppSelector(selectQueuedPunches);
-  const punch =
-    [...submission.dismissedPunches, ...queuedPunches].find(
-      ({ id }) => id === submittedPunch.id,
-    ) ?? submittedPunch;
+  const punch = submission.getCurrentPunch(submittedPunch);
   const { delivery } = punch;
   const { missedPair } = flow;
   const requestCorrection = (): void => onRequestCorrection(punch.workDate);

@@ -13,6 +13,7 @@ import { useProfile } from '../../../hooks/useProfile';
 import { useToday } from '../../../hooks/useToday';
 import {
   getUnclosedPair,
+  isEvidenceOnly,
   isInsideWindow,
   type PunchSubject,
 } from '../punchSubject';
@@ -67,13 +68,10 @@ export function useOwnPunchFlow({
     latestPair: liveDay.latestPair,
   };
 
-  // An "out" outside the window is refused wherever it is made, but is sent to record its time.
-  const isEvidenceOnly = (): boolean =>
-    type === 'out' && !isInsideWindow(subject, Date.now());
   const isUsableFix = (fix: LocationFix): boolean =>
     !policy.geofenceRequired ||
     isInsideSite(fix, option.site) ||
-    isEvidenceOnly();
+    isEvidenceOnly(subject, type);
 
   function startAttempt(): void {
     const unclosedPair = getUnclosedPair(subject);
@@ -83,7 +81,7 @@ export function useOwnPunchFlow({
     } else if (
       role.punchMethod === 'face' &&
       !faceEnrolledAt &&
-      !isEvidenceOnly()
+      !isEvidenceOnly(subject, type)
     ) {
       setStep({ name: 'not_enrolled' });
     } else if (
@@ -134,7 +132,7 @@ export function useOwnPunchFlow({
       setStep({ name: 'location' });
     },
     handleLocationPass(fix) {
-      if (role.punchMethod === 'gps' || isEvidenceOnly()) {
+      if (role.punchMethod === 'gps' || isEvidenceOnly(subject, type)) {
         submitPunch(fix, 'gps', null);
       } else {
         setStep({
