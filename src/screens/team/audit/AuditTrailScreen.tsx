@@ -24,6 +24,7 @@ export function AuditTrailScreen({
       header={<StackHeader title={t('team.audit.title')} />}
       listHeader={<SectionHeader isProminent title={member.displayName} />}
       isGrouped
+      getItemKey={entry => entry.id}
       renderItem={entry => <AuditEntryRow entry={entry} />}
       emptyState={
         <EmptyState
