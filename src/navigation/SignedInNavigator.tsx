@@ -1,9 +1,17 @@
 import type { ReactElement } from 'react';
 
+import { CrewCorrectionScreen } from '../screens/approvals/crew/CrewCorrectionScreen';
+import { PunchDetailScreen } from '../screens/approvals/punch/PunchDetailScreen';
 import { SitesScreen } from '../screens/home/SitesScreen';
+import { ApplyLeaveScreen } from '../screens/leave/ApplyLeaveScreen';
+import { LeaveScreen } from '../screens/leave/LeaveScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { ProxyPunchScreen } from '../screens/punch/ProxyPunchScreen';
 import { PunchScreen } from '../screens/punch/PunchScreen';
+import { CorrectionScreen } from '../screens/requests/correction/CorrectionScreen';
+import { RequestDetailScreen } from '../screens/requests/detail/RequestDetailScreen';
+import { OvertimeScreen } from '../screens/requests/overtime/OvertimeScreen';
+import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { AuditTrailScreen } from '../screens/team/audit/AuditTrailScreen';
 import { EnrolFaceScreen } from '../screens/team/enrol/EnrolFaceScreen';
@@ -27,6 +35,14 @@ export function SignedInNavigator(): ReactElement {
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Timesheet" component={TimesheetScreen} />
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+      <Stack.Screen name="PunchDetail" component={PunchDetailScreen} />
+      <Stack.Screen name="Leave" component={LeaveScreen} />
+      <Stack.Screen name="ApplyLeave" component={ApplyLeaveScreen} />
+      <Stack.Screen name="Requests" component={RequestsScreen} />
+      <Stack.Screen name="Correction" component={CorrectionScreen} />
+      <Stack.Screen name="Overtime" component={OvertimeScreen} />
+      <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
+      <Stack.Screen name="CrewCorrection" component={CrewCorrectionScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
       <Stack.Screen name="AuditTrail" component={AuditTrailScreen} />

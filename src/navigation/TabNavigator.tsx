@@ -5,16 +5,24 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import House from 'lucide-react-native/icons/house';
+import Inbox from 'lucide-react-native/icons/inbox';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFallbackPolling } from '../hooks/useFallbackPolling';
 import { useProfile } from '../hooks/useProfile';
 import { useToday } from '../hooks/useToday';
+import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { LeaveScreen } from '../screens/leave/LeaveScreen';
+import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { TeamBoardScreen } from '../screens/team/board/TeamBoardScreen';
 import { TimesheetScreen } from '../screens/timesheet/TimesheetScreen';
+import { useGetApprovalCountsQuery } from '../store/endpoints/approvals';
 import type { TabParamList } from '../types/navigation';
 import { TabBar } from './tab-bar/TabBar';
 
@@ -23,6 +31,10 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { role } = useProfile();
+  const { data: approvalCounts } = useGetApprovalCountsQuery(undefined, {
+    ...useFallbackPolling(),
+    skip: !role.isSupervisor,
+  });
 
   return (
     <Tab.Navigator
@@ -41,6 +53,16 @@ export function TabNavigator(): ReactElement {
             component={TimesheetScreen}
             options={buildTabOptions(t('timesheet.title'), CalendarDays)}
           />
+          <Tab.Screen
+            name="LeaveTab"
+            component={LeaveScreen}
+            options={buildTabOptions(t('leave.title'), TreePalm)}
+          />
+          <Tab.Screen
+            name="RequestsTab"
+            component={RequestsScreen}
+            options={buildTabOptions(t('requests.title'), FilePenLine)}
+          />
         </Tab.Group>
       )}
       {role.isSupervisor && (
@@ -49,6 +71,14 @@ export function TabNavigator(): ReactElement {
             name="TeamTab"
             component={TeamBoardScreen}
             options={buildTabOptions(t('team.title'), Users)}
+          />
+          <Tab.Screen
+            name="ApprovalsTab"
+            component={ApprovalsScreen}
+            options={{
+              ...buildTabOptions(t('approvals.title'), Inbox),
+              tabBarBadge: approvalCounts?.total,
+            }}
           />
         </Tab.Group>
       )}

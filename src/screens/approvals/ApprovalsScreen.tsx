@@ -8,10 +8,12 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { getPagedListProps } from '../../components/query/getPagedListProps';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { TabHeader } from '../../components/screen/TabHeader';
+import { useFallbackPolling } from '../../hooks/useFallbackPolling';
 import {
   type ApprovalFilter,
   useGetApprovalCountsQuery,
   useListApprovalsInfiniteQuery,
+  useListMissedOutsQuery,
 } from '../../store/endpoints/approvals';
 import { ApprovalCard } from './ApprovalCard';
 import { ApprovalFilters } from './ApprovalFilters';
@@ -25,11 +27,14 @@ import { useDecisions } from './useDecisions';
 export function ApprovalsScreen(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<ApprovalFilter>('all');
-  const query = useListApprovalsInfiniteQuery(filter);
+  const query = useListApprovalsInfiniteQuery(filter, useFallbackPolling());
+  const { data: missedOuts = [], refetch: refetchMissedOuts } =
+    useListMissedOutsQuery();
   const { data: counts, refetch: refetchCounts } = useGetApprovalCountsQuery();
   const listProps = getPagedListProps({
     ...query,
-    refetch: () => Promise.all([query.refetch(), refetchCounts()]),
+    refetch: () =>
+      Promise.all([query.refetch(), refetchCounts(), refetchMissedOuts()]),
   });
   const decisions = useDecisions();
   const bulk = useBulkApproval(listProps.items);
@@ -65,7 +70,9 @@ export function ApprovalsScreen(): ReactElement {
             {delayedPunchCount > 0 && (
               <DelayedPunchesBanner count={delayedPunchCount} />
             )}
-            {showsCorrections && !bulk.isSelecting && <MissedOutsBanner />}
+            {showsCorrections && !bulk.isSelecting && (
+              <MissedOutsBanner count={missedOuts.length} />
+            )}
           </>
         }
         getItemKey={item => item.id}

@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/feedback/Banner';
-import { useListMissedOutsQuery } from '../../../store/endpoints/approvals';
 
 /** Leads to the crew correction while the team has missed outs that nobody has corrected. */
-export function MissedOutsBanner(): ReactElement | null {
+export function MissedOutsBanner({
+  count,
+}: {
+  count: number;
+}): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useListMissedOutsQuery().data?.length ?? 0;
 
   if (count === 0) {
     return null;
