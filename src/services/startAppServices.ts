@@ -18,6 +18,7 @@ export function startAppServices(services: AppServices): Unsubscribe {
     services.readCache.watchReads(),
     services.punchQueue.cancelRetry,
     watchLanguage(services),
+    watchAppearance(services),
     ...watchSyncTriggers(services),
     services.eventStream.watchEvents(),
     runStateEffect(services.store, selectUserId, services.pushGateway.register),
@@ -48,6 +49,14 @@ function watchLanguage({ store, i18n, device }: AppServices): Unsubscribe {
       void i18n.changeLanguage(
         language ?? resolveLanguage(device.appInfo.languageTags),
       ),
+  );
+}
+
+function watchAppearance({ store, device }: AppServices): Unsubscribe {
+  return watchState(
+    store,
+    state => selectPreferences(state).appearance,
+    device.setNativeAppearance,
   );
 }
 
