@@ -105,9 +105,10 @@ export function CaptureScreen({
               cameraRef.current &&
               capturePhoto(cameraRef.current).catch(handleError)
             }
-            onSwitchCamera={() =>
-              setFacing(facing === 'front' ? 'back' : 'front')
-            }
+            onSwitchCamera={() => {
+              setStatus('starting');
+              setFacing(facing === 'front' ? 'back' : 'front');
+            }}
           />
         }
       >
