@@ -60,7 +60,7 @@ def list_board_members(supervisor: User) -> list[dict[str, Any]]:
 def _select_today(recorded_days: list[BoardDay], current_date: date) -> BoardDay:
     open_days = [day for day in recorded_days if day.open_pair_started_at]
     candidates = open_days or [day for day in recorded_days if day.date == current_date]
-    return candidates[0] if candidates else BoardDay(current_date)
+    return candidates[0] if candidates else BoardDay(date=current_date)
 
 
 def _load_sole_assigned_sites(
