@@ -45,3 +45,10 @@ def test_times_are_in_company_timezone(browser, employee):
     create_punch(employee, "in", "08:05")
 
     assert "1 Mar 2027, 08:05" in browser.get(build_url(Punch)).text
+
+
+def test_unknown_page_links_to_overview(browser):
+    response = browser.get("/admin/unknown/")
+
+    assert response.status_code == 404
+    assert 'href="/admin/"' in response.text

@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 
 from crewmark.accounts.models import User
@@ -6,6 +8,7 @@ from tests.backoffice.support import (
     PASSWORD,
     build_record_url,
     build_url,
+    create_browser,
     delete_record,
     get_form_errors,
     get_user,
@@ -13,7 +16,15 @@ from tests.backoffice.support import (
     submit_form,
 )
 from tests.factories import UserFactory
-from tests.support import MONDAY, THURSDAY, TUESDAY, create_client, get_day, update_record
+from tests.support import (
+    MONDAY,
+    THURSDAY,
+    TUESDAY,
+    create_client,
+    get_day,
+    run_concurrently,
+    update_record,
+)
 
 
 @pytest.fixture
@@ -73,6 +84,20 @@ def test_reporting_cycle_is_refused(browser, manager, supervisor):
     response = submit_form(browser, build_record_url(manager), supervisor=supervisor.id)
 
     assert "reporting cycle" in get_form_errors(response)["supervisor"][0]
+
+
+def test_simultaneous_edits_cannot_form_cycle(transactional_db, administrator, manager):
+    peer = UserFactory(company=manager.company, role=manager.role)
+    edits = [
+        partial(
+            submit_form, create_browser(administrator), build_record_url(user), supervisor=other.id
+        )
+        for user, other in [(manager, peer), (peer, manager)]
+    ]
+
+    run_concurrently(edits)
+
+    assert User.objects.exclude(supervisor=None).count() == 1
 
 
 def test_supervisor_needs_supervisor_role(add_user, employee):

@@ -25,16 +25,16 @@ class DateRangeForm(forms.Form):
     def __init__(self, name: str, data: dict[str, Any]) -> None:
         super().__init__(data)
         for bound in ("from", "to"):
-            field = self.fields[f"{name}_{bound}"] = forms.DateField(
-                required=False, widget=DateInput
+            self.fields[f"{name}_{bound}"] = forms.DateField(
+                label=bound.title(), required=False, widget=DateInput
             )
-            field.widget.attrs["aria-label"] = bound.title()
 
 
 class DateRangeFilter(RangeDateFilter):
     """Uses the browser's date picker. Django's covers the second date with a timezone warning."""
 
     form_class = DateRangeForm
+    template = DropdownFilter.template
 
 
 class ApproverFilter(DropdownFilter):

@@ -27,6 +27,10 @@ function createWeeklyWindows(windows) {
       this.windows = this.windows.filter(item => item !== punchWindow);
     },
 
+    hasMondayWindow() {
+      return this.listWindows(MONDAY).length > 0;
+    },
+
     copyMondayToWorkweek() {
       this.windows = [
         ...this.windows.filter(

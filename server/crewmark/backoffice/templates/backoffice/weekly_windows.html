@@ -15,12 +15,10 @@
           </div>
         </template>
       </div>
-      <div class="cm-row">
-        {% if forloop.first %}
-          <button class="cm-link" type="button" x-show="listWindows({{ weekday }}).length" x-on:click="copyMondayToWorkweek">Copy to Tue–Fri</button>
-        {% endif %}
-        <button class="cm-link" type="button" x-on:click="addWindow({{ weekday }})">Add window</button>
-      </div>
+      <button class="cm-link" type="button" x-on:click="addWindow({{ weekday }})">Add window</button>
     </div>
   {% endfor %}
+  <div class="cm-weekday" x-show="hasMondayWindow()">
+    <button class="cm-link" type="button" x-on:click="copyMondayToWorkweek">Use Monday's hours until Friday</button>
+  </div>
 </div>
