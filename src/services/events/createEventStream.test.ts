@@ -14,6 +14,7 @@ import {
 import { startServices } from '../../test-support/startServices';
 
 const INVALID_TOKEN_CLOSE_CODE = 4401;
+const THROTTLE_INTERVAL_MS = 2000;
 const OWN_EVENT = { type: 'refetch', topics: ['attendance'], throttled: false };
 const TEAM_EVENT = { ...OWN_EVENT, throttled: true };
 const NOTIFICATION_EVENT = {
@@ -26,6 +27,7 @@ async function connectPhone(profile = buildProfile()) {
   const { store, auth } = await startServices(phone);
   getLatestSocket(phone).acceptConnection();
   await sendServerEvent(phone, { type: 'ready' });
+  await jest.advanceTimersByTimeAsync(THROTTLE_INTERVAL_MS);
   const countReads = () =>
     phone.apiAdapter.listRequests('GET /me/today').length;
   const initialCount = countReads();

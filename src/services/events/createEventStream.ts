@@ -46,8 +46,9 @@ export function createEventStream(
     function handleEvent(event: ServerEvent): void {
       if (event.type === 'ready') {
         store.dispatch(liveStatusChanged(true));
-        // Events are not replayed, so any of them may have been missed.
-        invalidateTags(Object.values(TAGS_BY_TOPIC).flat());
+        // Events are not replayed, so any may have been missed, including a throttled one just now.
+        invalidateTags(['Attendance', 'Notifications', 'Profile', 'Requests']);
+        invalidateThrottledTags(['Approvals', 'Team']);
       } else if (event.type === 'notification') {
         invalidateTags(['Notifications']);
         notifications.emit(event.notification);
