@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/controls/Button';
+import { LinkButton } from '../../../components/controls/LinkButton';
 import { Avatar } from '../../../components/display/Avatar';
 import { Banner } from '../../../components/feedback/Banner';
 import { ChoiceRow } from '../../../components/forms/ChoiceRow';
@@ -59,13 +60,16 @@ export function MembersStep({
           <SectionHeader
             title={t('punch.proxy.members')}
             isProminent
-            action={{
-              label:
-                count > 0
-                  ? t('punch.proxy.clearSelection')
-                  : t('punch.proxy.selectAll'),
-              onPress: choice.toggleAll,
-            }}
+            action={
+              <LinkButton
+                label={
+                  count > 0
+                    ? t('punch.proxy.clearSelection')
+                    : t('punch.proxy.selectAll')
+                }
+                onPress={choice.toggleAll}
+              />
+            }
           />
         </>
       }
