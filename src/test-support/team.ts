@@ -102,6 +102,6 @@ export async function createPhoneWithMember(
 
 export async function openMemberDetail(phone: TestPhone): Promise<void> {
   await renderApp(phone);
-  await pressControl('Team', 'tab');
+  await pressControl('Team');
   await pressControl(/Mina Das/);
 }

@@ -20,7 +20,7 @@ const MEMBERS = [
 
 async function openBoard(phone: TestPhone) {
   const services = await renderApp(phone);
-  await pressControl('Team', 'tab');
+  await pressControl('Team');
   return services;
 }
 

@@ -44,8 +44,7 @@ export function TeamCard(): ReactElement {
       ) : (
         <ListRow
           leading={<IconCircle icon={Users} />}
-          title={t('team.title')}
-          subtitle={query.data ? t('team.emptyTitle') : t('team.openBoard')}
+          title={query.data ? t('team.emptyTitle') : t('team.openBoard')}
           onPress={openBoard}
         />
       )}

@@ -44,6 +44,7 @@ export function ConsentStep({
   const { t } = useTranslation();
   const { company, user } = useProfile();
   const [hasAgreed, setHasAgreed] = useState(false);
+  const [givenName] = member.displayName.split(' ');
 
   function recordConsent(): void {
     onConsent({
@@ -70,9 +71,9 @@ export function ConsentStep({
         title={
           member.id === user.id
             ? t('faces.consent.ownTitle')
-            : t('faces.consent.title', { name: member.displayName })
+            : t('faces.consent.title', { name: givenName })
         }
-        body={t('faces.consent.body')}
+        body={t('faces.consent.body', { name: givenName })}
       />
       <CardGroup>
         {CONSENT_POINTS.map(({ key, icon }) => (
