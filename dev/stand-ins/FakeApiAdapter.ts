@@ -19,7 +19,8 @@ export interface FakeRequest {
 }
 
 export type FakeResponse =
-  { status?: number; data?: unknown } | 'network_error';
+  | { status?: number; data?: unknown; headers?: Record<string, string> }
+  | 'network_error';
 
 /** Return a promise to delay the response. */
 type Responder =
@@ -96,8 +97,8 @@ function settleRequest(
   if (fakeResponse === 'network_error') {
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   }
-  const { status = 200, data } = fakeResponse;
-  const response = { status, data, config, statusText: '', headers: {} };
+  const { status = 200, data, headers = {} } = fakeResponse;
+  const response = { status, data, config, statusText: '', headers };
   if (status >= 300) {
     throw new AxiosError(
       `status=${status}`,

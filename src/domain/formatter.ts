@@ -28,6 +28,7 @@ const WEEKDAY_KEYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
 export type DateStyle =
   | 'day'
   | 'dayMonth'
+  | 'dayMonthYear'
   | 'full'
   | 'long'
   | 'month'

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 
 import { useDeviceServices } from '../device/DeviceServicesContext';
+import { PermissionsPrimerLauncher } from '../screens/auth/PermissionsPrimerLauncher';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectSessionStatus, selectUserId } from '../store/sessionSlice';
@@ -33,6 +34,7 @@ export function RootNavigator(): ReactElement | null {
         <ProfileGate>
           <SignedInNavigator />
           <NotificationTapHandler />
+          <PermissionsPrimerLauncher />
         </ProfileGate>
       ) : (
         <Stack.Navigator screenOptions={STACK_OPTIONS}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CrewCorrectionScreen } from '../screens/approvals/crew/CrewCorrectionScreen';
 import { PunchDetailScreen } from '../screens/approvals/punch/PunchDetailScreen';
+import { PermissionsPrimerScreen } from '../screens/auth/PermissionsPrimerScreen';
 import { SitesScreen } from '../screens/home/SitesScreen';
 import { ApplyLeaveScreen } from '../screens/leave/ApplyLeaveScreen';
 import { LeaveScreen } from '../screens/leave/LeaveScreen';
@@ -12,6 +13,9 @@ import { CorrectionScreen } from '../screens/requests/correction/CorrectionScree
 import { RequestDetailScreen } from '../screens/requests/detail/RequestDetailScreen';
 import { OvertimeScreen } from '../screens/requests/overtime/OvertimeScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
+import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
+import { FaceDataScreen } from '../screens/settings/FaceDataScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { AuditTrailScreen } from '../screens/team/audit/AuditTrailScreen';
 import { EnrolFaceScreen } from '../screens/team/enrol/EnrolFaceScreen';
@@ -46,7 +50,14 @@ export function SignedInNavigator(): ReactElement {
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
       <Stack.Screen name="AuditTrail" component={AuditTrailScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="FaceData" component={FaceDataScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Group screenOptions={FLOW_OPTIONS}>
+        <Stack.Screen
+          name="PermissionsPrimer"
+          component={PermissionsPrimerScreen}
+        />
         <Stack.Screen name="Punch" component={PunchScreen} />
         <Stack.Screen name="ProxyPunch" component={ProxyPunchScreen} />
         <Stack.Screen name="EnrolFace" component={EnrolFaceScreen} />

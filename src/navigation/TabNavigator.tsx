@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import House from 'lucide-react-native/icons/house';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -19,6 +20,7 @@ import { useToday } from '../hooks/useToday';
 import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LeaveScreen } from '../screens/leave/LeaveScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { TeamBoardScreen } from '../screens/team/board/TeamBoardScreen';
 import { TimesheetScreen } from '../screens/timesheet/TimesheetScreen';
@@ -79,6 +81,11 @@ export function TabNavigator(): ReactElement {
               ...buildTabOptions(t('approvals.title'), Inbox),
               tabBarBadge: approvalCounts?.total,
             }}
+          />
+          <Tab.Screen
+            name="ReportsTab"
+            component={ReportsScreen}
+            options={buildTabOptions(t('reports.title'), ChartColumn)}
           />
         </Tab.Group>
       )}

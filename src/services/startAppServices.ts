@@ -1,7 +1,6 @@
 import { persistStore } from 'redux-persist';
 
 import type { Unsubscribe } from '../device/eventEmitter';
-import { resolveLanguage } from '../i18n/languages';
 import { api } from '../store/api';
 import { connectivityChanged } from '../store/connectivitySlice';
 import { selectPreferences } from '../store/preferencesSlice';
@@ -9,6 +8,7 @@ import { selectUserId } from '../store/sessionSlice';
 import { runStateEffect, watchState } from '../store/watchState';
 import type { AppServices } from './createAppServices';
 import { watchForeground } from './foreground';
+import { watchLanguage } from './language';
 import { watchReminders } from './reminders/watchReminders';
 
 /** Restores what the phone has stored, and runs the background work until the result is called. */
@@ -17,7 +17,7 @@ export function startAppServices(services: AppServices): Unsubscribe {
   const stopFunctions = [
     services.readCache.watchReads(),
     services.punchQueue.cancelRetry,
-    watchLanguage(services),
+    ...watchLanguage(services),
     watchAppearance(services),
     ...watchSyncTriggers(services),
     services.eventStream.watchEvents(),
@@ -39,17 +39,6 @@ async function restoreStoredState({
   ]);
   // Last, because the first screen is drawn as soon as the session is known.
   await auth.restoreSession();
-}
-
-function watchLanguage({ store, i18n, device }: AppServices): Unsubscribe {
-  return watchState(
-    store,
-    state => selectPreferences(state).language,
-    language =>
-      void i18n.changeLanguage(
-        language ?? resolveLanguage(device.appInfo.languageTags),
-      ),
-  );
 }
 
 function watchAppearance({ store, device }: AppServices): Unsubscribe {

@@ -9,12 +9,14 @@ interface Preferences {
   /** Null follows the phone's language. */
   language: Language | null;
   companyCode: string;
+  hasSeenPermissionsPrimer: boolean;
 }
 
 const initialState: Preferences = {
   appearance: 'system',
   language: null,
   companyCode: '',
+  hasSeenPermissionsPrimer: false,
 };
 
 export const preferencesSlice = createSlice({

@@ -6,6 +6,8 @@ type SessionStatus = 'restoring' | 'signed_in' | 'signed_out' | 'expired';
 export interface SessionState {
   status: SessionStatus;
   userId: string | null;
+  /** The session began with a sign-in, and was not restored at start. */
+  isNew?: boolean;
 }
 
 const initialState: SessionState = { status: 'restoring', userId: null };
@@ -19,8 +21,10 @@ export const sessionSlice = createSlice({
   selectors: {
     selectSessionStatus: session => session.status,
     selectUserId: session => session.userId,
+    selectIsNewSession: session => session.isNew === true,
   },
 });
 
 export const { sessionChanged } = sessionSlice.actions;
-export const { selectSessionStatus, selectUserId } = sessionSlice.selectors;
+export const { selectIsNewSession, selectSessionStatus, selectUserId } =
+  sessionSlice.selectors;

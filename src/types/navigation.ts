@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PermissionName } from '../device/permissions';
+
 /** The team member that a supervisor acts for. A route without one is about the signed-in user. */
 export interface MemberReference {
   id: string;
@@ -20,7 +22,7 @@ export type TabParamList = {
 /** Dates are `YYYY-MM-DD` in the company's timezone. */
 export type RootStackParamList = {
   SignIn: undefined;
-  PermissionsPrimer: undefined;
+  PermissionsPrimer: { permissionNames: PermissionName[] };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   Punch: undefined;

@@ -16,6 +16,7 @@ import { Screen } from '../../components/screen/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { selectSessionStatus } from '../../store/sessionSlice';
 import { spacing } from '../../theme/tokens';
+import { LanguageButton } from './LanguageButton';
 import { useSignInForm } from './useSignInForm';
 
 export function SignInScreen(): ReactElement {
@@ -28,6 +29,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen contentStyle={styles.content}>
+      <LanguageButton />
       <View style={styles.welcome}>
         <Logo />
         <Text

@@ -98,7 +98,9 @@ export function createAuthService({
       const { token, refreshToken, user } = data;
       await tokenStore.saveSession({ token, refreshToken, userId: user.id });
       store.dispatch(preferencesChanged({ companyCode: company.code }));
-      store.dispatch(sessionChanged({ status: 'signed_in', userId: user.id }));
+      store.dispatch(
+        sessionChanged({ status: 'signed_in', userId: user.id, isNew: true }),
+      );
     },
 
     async signOut() {

@@ -26,6 +26,24 @@ export const profileApi = api.injectEndpoints({
     updatePreferences: build.mutation<Profile, PatchedPreferencesRequest>({
       queryFn: (body, context) =>
         callApi(context, client => updatePreferences({ client, body })),
+      // The refetch alone would show the old value until it returns.
+      async onQueryStarted(changes, { dispatch, queryFulfilled }) {
+        const isSaved = await queryFulfilled.then(
+          () => true,
+          () => false,
+        );
+        if (isSaved) {
+          dispatch(
+            profileApi.util.updateQueryData(
+              'getProfile',
+              undefined,
+              ({ user }) => {
+                Object.assign(user, changes);
+              },
+            ),
+          );
+        }
+      },
       invalidatesTags: ['Profile'],
     }),
   }),

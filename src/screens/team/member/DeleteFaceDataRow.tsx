@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useProfile } from '../../../hooks/useProfile';
 import { useDeleteFaceEnrolmentMutation } from '../../../store/endpoints/faces';
 import type { MemberReference } from '../../../types/navigation';
 
@@ -24,6 +25,7 @@ export function DeleteFaceDataRow({
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { formatDateTime } = useFormatter();
+  const { user } = useProfile();
   const getErrorMessage = useErrorMessage();
   const [isConfirming, setIsConfirming] = useState(false);
   const [deleteEnrolment, { error, isLoading }] =
@@ -53,7 +55,11 @@ export function DeleteFaceDataRow({
         icon={Trash}
         tone="danger"
         title={t('faces.deletion.title')}
-        body={t('faces.deletion.body', { name: member.displayName })}
+        body={
+          member.id === user.id
+            ? t('settings.face.deletionBody')
+            : t('faces.deletion.body', { name: member.displayName })
+        }
         confirmLabel={t('faces.deletion.confirm')}
         isBusy={isLoading}
         error={error && getErrorMessage(error)}
