@@ -13,12 +13,10 @@ import {
   type ApprovalFilter,
   useGetApprovalCountsQuery,
   useListApprovalsInfiniteQuery,
-  useListMissedOutsQuery,
 } from '../../store/endpoints/approvals';
 import { ApprovalCard } from './ApprovalCard';
 import { ApprovalFilters } from './ApprovalFilters';
 import { BulkApprovalFooter, SelectableItem } from './BulkApprovalControls';
-import { MissedOutsBanner } from './crew/MissedOutsBanner';
 import { DelayedPunchesBanner } from './DelayedPunchesBanner';
 import { RejectSheet } from './RejectSheet';
 import { useBulkApproval } from './useBulkApproval';
@@ -28,18 +26,14 @@ export function ApprovalsScreen(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<ApprovalFilter>('all');
   const query = useListApprovalsInfiniteQuery(filter, useFallbackPolling());
-  const { data: missedOuts = [], refetch: refetchMissedOuts } =
-    useListMissedOutsQuery();
   const { data: counts, refetch: refetchCounts } = useGetApprovalCountsQuery();
   const listProps = getPagedListProps({
     ...query,
-    refetch: () =>
-      Promise.all([query.refetch(), refetchCounts(), refetchMissedOuts()]),
+    refetch: () => Promise.all([query.refetch(), refetchCounts()]),
   });
   const decisions = useDecisions();
   const bulk = useBulkApproval(listProps.items);
   const showsPunches = filter === 'all' || filter === 'punch';
-  const showsCorrections = filter === 'all' || filter === 'correction';
   const delayedPunchCount =
     showsPunches && !bulk.isSelecting ? (counts?.delayedPunch ?? 0) : 0;
 
@@ -69,9 +63,6 @@ export function ApprovalsScreen(): ReactElement {
             />
             {delayedPunchCount > 0 && (
               <DelayedPunchesBanner count={delayedPunchCount} />
-            )}
-            {showsCorrections && !bulk.isSelecting && (
-              <MissedOutsBanner count={missedOuts.length} />
             )}
           </>
         }

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { ButtonRow } from '../../components/controls/ButtonRow';
 import { Avatar } from '../../components/display/Avatar';
-import { ChoiceCard } from '../../components/forms/ChoiceCard';
+import { ChoiceRow } from '../../components/forms/ChoiceRow';
+import { Card } from '../../components/layout/Card';
 import { joinDetails } from '../../domain/formatter';
 import { getFlagLabel } from '../../domain/punchMessages';
 import type { ApprovalItem } from '../../store/endpoints/approvals';
+import { RequestImpact } from '../requests/RequestImpact';
 import { useApprovalText } from './useApprovalText';
 import type { BulkApproval } from './useBulkApproval';
 
@@ -23,19 +25,23 @@ export function SelectableItem({
   const flags = item.kind === 'punch' ? item.flags : [];
 
   return (
-    <ChoiceCard
-      role="checkbox"
-      leading={<Avatar name={item.userName} />}
-      title={item.userName}
-      subtitle={joinDetails(
-        getTitle(item),
-        getSummary(item),
-        ...flags.map(flag => getFlagLabel(flag, t)),
-      )}
-      isSelected={bulk.selectedItems.includes(item)}
-      isDisabled={!item.canApprove || bulk.isApproving}
-      onPress={() => bulk.toggleItem(item)}
-    />
+    <Card>
+      <ChoiceRow
+        padding="none"
+        role="checkbox"
+        leading={<Avatar name={item.userName} />}
+        title={item.userName}
+        subtitle={joinDetails(
+          getTitle(item),
+          getSummary(item),
+          ...flags.map(flag => getFlagLabel(flag, t)),
+        )}
+        isSelected={bulk.selectedItems.includes(item)}
+        isDisabled={!item.canApprove || bulk.isApproving}
+        onPress={() => bulk.toggleItem(item)}
+      />
+      {item.kind !== 'punch' && <RequestImpact request={item} />}
+    </Card>
   );
 }
 

@@ -23,7 +23,6 @@ export function DecisionButtons({
 }: DecisionButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { getTitle, getSummary } = useApprovalText();
-  const category = getItemCategory(item);
   const isApproving = decisions.isApproving(item);
   const isDecided = decisions.isDecided(item);
 
@@ -43,7 +42,11 @@ export function DecisionButtons({
     <>
       {!item.canApprove && (
         <IconCaption icon={Info}>
-          {t(`approvals.ownFiling.${category}`)}
+          {item.kind === 'punch'
+            ? t('approvals.ownFiling.punch')
+            : t('approvals.ownFiling.request', {
+                name: item.approver?.displayName,
+              })}
         </IconCaption>
       )}
       <ButtonRow>
@@ -55,7 +58,7 @@ export function DecisionButtons({
         />
         {item.canApprove && (
           <Button
-            {...getButtonProps(t(`approvals.approve.${category}`))}
+            {...getButtonProps(t(`approvals.approve.${getItemCategory(item)}`))}
             isBusy={isApproving}
             isDisabled={isDecided}
             onPress={() => decisions.approveItem(item)}

@@ -30,6 +30,8 @@ export type RequestDraft = LeaveSubmissionRequest | AttendanceSubmissionRequest;
 interface RequestListQuery {
   category: RequestCategory;
   status?: RequestStatus;
+  /** Omit for the signed-in user. */
+  userId?: string;
 }
 
 const requestsApi = api.injectEndpoints({
@@ -41,13 +43,13 @@ const requestsApi = api.injectEndpoints({
     >({
       infiniteQueryOptions: PAGE_NUMBER_OPTIONS,
       queryFn: (
-        { queryArg: { category, status }, pageParam: page },
+        { queryArg: { category, ...filters }, pageParam: page },
         context,
       ) => {
         const fetchPage =
           category === 'leave' ? listLeaveRequests : listAttendanceRequests;
         return callApi<PaginatedAnyRequestList>(context, client =>
-          fetchPage({ client, query: { status, page } }),
+          fetchPage({ client, query: { ...filters, page } }),
         );
       },
       providesTags: ['Requests'],

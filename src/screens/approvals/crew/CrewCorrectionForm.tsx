@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MissedOut } from '../../../api/generated/types.gen';
+import { TimezoneNote } from '../../../components/attendance/TimezoneNote';
 import { FilterChip } from '../../../components/controls/FilterChip';
 import { FilterChipRow } from '../../../components/controls/FilterChipRow';
 import { LinkButton } from '../../../components/controls/LinkButton';
@@ -61,6 +62,7 @@ export function CrewCorrectionForm({
         error={form.getFieldError('outAt')}
         onChange={outAt => form.pickValue('outAt', outAt)}
       />
+      <TimezoneNote />
       <ReasonField
         form={form}
         placeholder={t('approvals.crew.reasonPlaceholder')}

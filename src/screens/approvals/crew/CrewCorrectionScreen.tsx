@@ -13,7 +13,11 @@ import { CrewCorrectionForm } from './CrewCorrectionForm';
 export function CrewCorrectionScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useListMissedOutsQuery();
-  const latestDate = query.data?.[0]?.pair.workDate;
+  const [openedAt] = useState(Date.now);
+  // A cached list could preselect an earlier date, or leave out part of today's crew.
+  const freshData =
+    (query.fulfilledTimeStamp ?? 0) >= openedAt ? query.data : undefined;
+  const latestDate = freshData?.[0]?.pair.workDate;
   // Once it is open, the form stays mounted even though submitting empties the list.
   const [initialDate, setInitialDate] = useState<string>();
   if (!initialDate && latestDate) {
@@ -32,7 +36,10 @@ export function CrewCorrectionScreen(): ReactElement {
   }
   return (
     <Screen header={header} onRefresh={query.refetch}>
-      <QueryBoundary query={query} skeleton={<ListSkeleton isGrouped />}>
+      <QueryBoundary
+        query={{ ...query, data: freshData }}
+        skeleton={<ListSkeleton isGrouped />}
+      >
         {() => (
           <EmptyState
             icon={CalendarCheck}

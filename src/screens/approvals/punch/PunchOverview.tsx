@@ -12,10 +12,10 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { joinDetails } from '../../../domain/formatter';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Tone } from '../../../theme/palettes';
-import { radii } from '../../../theme/tokens';
 import { PunchNotices } from './PunchNotices';
 import { usePunchFacts } from './usePunchFacts';
 
+const PHOTO_HEIGHT = 268;
 const OUTCOME_TONES: Record<PunchOutcome, Tone> = {
   accepted: 'success',
   flagged: 'warning',
@@ -30,10 +30,12 @@ export function PunchOverview({ punch }: { punch: Punch }): ReactElement {
   return (
     <>
       {punch.photoPath !== null && (
-        <PunchPhoto
-          source={{ photoPath: punch.photoPath }}
-          style={styles.photo}
-        />
+        <CardGroup style={styles.photoFrame}>
+          <PunchPhoto
+            source={{ photoPath: punch.photoPath }}
+            style={styles.photo}
+          />
+        </CardGroup>
       )}
       <ListRow
         padding="none"
@@ -82,5 +84,7 @@ export function PunchOverview({ punch }: { punch: Punch }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 4 / 3, borderRadius: radii.card },
+  photoFrame: { alignItems: 'center' },
+  // A portrait frame, because cropping would hide the face or the site behind it.
+  photo: { height: PHOTO_HEIGHT, aspectRatio: 3 / 4 },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Pair } from '../../../api/generated/types.gen';
+import { TimezoneNote } from '../../../components/attendance/TimezoneNote';
 import { FilterChip } from '../../../components/controls/FilterChip';
 import { FilterChipRow } from '../../../components/controls/FilterChipRow';
 import { Field } from '../../../components/forms/Field';
@@ -21,6 +22,7 @@ import {
   countCorrectionMinutes,
 } from './correctionSchema';
 import { CorrectionTimeField } from './CorrectionTimeField';
+import { PendingCorrectionBanner } from './PendingCorrectionBanner';
 import { useCorrectionForm } from './useCorrectionForm';
 
 export function CorrectionScreen({
@@ -42,6 +44,7 @@ export function CorrectionScreen({
       member={member}
     >
       <WorkDateField value={values.date} onChange={pickDate} />
+      <PendingCorrectionBanner date={values.date} member={member} />
       {pairs.length > 1 && (
         <PairChoices pairs={pairs} inAt={values.inAt} onPick={pickPair} />
       )}
@@ -55,6 +58,7 @@ export function CorrectionScreen({
           onChange={time => form.pickValue(name, time)}
         />
       ))}
+      <TimezoneNote />
       {projectOptions.length > 1 && (
         <SelectField
           label={t('requests.correction.project')}

@@ -31,10 +31,11 @@ export function useRequestSubmission(): SubmitRequest {
 
   return async (draft, draftKey = '') => {
     const stored = await sendDraft(draft, draftKey);
-    if (stored.status !== 'cancelled') {
-      if (matchesDraft(stored, draft)) {
-        return;
-      }
+    if (stored.status !== 'cancelled' && matchesDraft(stored, draft)) {
+      return;
+    }
+    // Cancelling fails for an approved request, which an edit must not silently duplicate.
+    if (stored.status === 'pending' || stored.status === 'approved') {
       await cancelRequest(stored.id).unwrap();
     }
     idsByDraftKey.current.delete(draftKey);
