@@ -70,6 +70,8 @@ export const test = base.extend<Fixtures>({
       if (user) {
         await saveLanguage(user, language);
         await switchUser(page, user);
+        // A permission that a test revokes before the tabs are drawn would open the primer.
+        await page.getByRole('tablist').waitFor();
       }
       return page;
     });

@@ -5,7 +5,9 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Exists, F, IntegerField, OuterRef, Q, QuerySet
+from django.contrib.postgres.aggregates import ArrayAgg
+from django.db.models import BooleanField, Exists, F, IntegerField, OuterRef, Q, QuerySet, TextField
+from django.db.models.expressions import RawSQL
 from django.db.models.fields.json import KeyTextTransform
 from django.db.models.functions import Cast, Coalesce
 
@@ -15,6 +17,7 @@ from crewmark.attendance.models import DaySummary
 from crewmark.companies.models import Company
 
 SEARCH_FIELDS = ["display_name", "username", "department__name", "designation__name"]
+USER_CONDITION_SQL = "attendance_daysummary.user_id = ANY(%s::uuid[])"
 
 # Day summaries annotated with `counted_minutes`: the worked minutes that the filter counts.
 ReportDays = QuerySet[Any]
@@ -49,16 +52,23 @@ def build_company_scope(company: Company) -> ReportScope:
 
 def select_report_days(scope: ReportScope, report_filter: ReportFilter) -> ReportDays:
     days = DaySummary.objects.filter(
+        _build_user_condition(_filter_users(scope.users, report_filter)),
         Q(status__isnull=False) | Q(overtime_minutes__gt=0),
         company=scope.company,
         date__range=(report_filter.start_date, report_filter.end_date),
-        user__in=_filter_users(scope.users, report_filter),
     )
     if report_filter.status:
         days = days.filter(status=report_filter.status)
     if report_filter.project_id:
-        return _restrict_to_project(days, report_filter.project_id)
-    return days.annotate(counted_minutes=F("worked_minutes"))
+        days = days.filter(_build_project_condition(report_filter.project_id))
+    return annotate_counted_minutes(days, report_filter.project_id)
+
+
+def annotate_counted_minutes(days: QuerySet[DaySummary], project_id: UUID | None) -> ReportDays:
+    if project_id is None:
+        return days.annotate(counted_minutes=F("worked_minutes"))
+    project_minutes = KeyTextTransform(str(project_id), "minutes_by_project_id")
+    return days.annotate(counted_minutes=Coalesce(Cast(project_minutes, IntegerField()), 0))
 
 
 def _filter_users(users: QuerySet[User], report_filter: ReportFilter) -> QuerySet[User]:
@@ -74,8 +84,18 @@ def _filter_users(users: QuerySet[User], report_filter: ReportFilter) -> QuerySe
     return users
 
 
-def _restrict_to_project(days: QuerySet[DaySummary], project_id: UUID) -> ReportDays:
-    """Keep the days worked on the project, and the unworked days and leave of its people."""
+def _build_user_condition(users: QuerySet[User]) -> RawSQL:
+    """Match the days of `users`, whose ids are read first and passed as one array literal.
+
+    Given a team's recursive subquery, PostgreSQL cannot estimate its size, and reads the whole
+    company's days for a crew of ten. Given a list, Django would convert each id for every query.
+    """
+    user_ids = users.aggregate(ids=Cast(ArrayAgg("id"), TextField()))["ids"]
+    return RawSQL(USER_CONDITION_SQL, [user_ids], output_field=BooleanField())
+
+
+def _build_project_condition(project_id: UUID) -> Q:
+    """Match the days worked on the project, and the unworked days and leave of its people."""
     assignments = Assignment.objects.filter(
         Q(end_date=None) | Q(end_date__gte=OuterRef("date")),
         start_date__lte=OuterRef("date"),
@@ -84,7 +104,4 @@ def _restrict_to_project(days: QuerySet[DaySummary], project_id: UUID) -> Report
     )
     is_worked_on_project = Q(minutes_by_project_id__has_key=str(project_id))
     is_unworked_or_leave = Q(first_in=None) | Q(leave_day_count__gt=0)
-    project_minutes = KeyTextTransform(str(project_id), "minutes_by_project_id")
-    return days.filter(
-        is_worked_on_project | (is_unworked_or_leave & Exists(assignments))
-    ).annotate(counted_minutes=Coalesce(Cast(project_minutes, IntegerField()), 0))
+    return is_worked_on_project | (is_unworked_or_leave & Q(Exists(assignments)))

@@ -6,7 +6,7 @@ from django.db.models import F, Func
 from django.db.models.functions import Collate, TruncTime
 
 from crewmark.attendance.models import DaySummary
-from crewmark.reports.filters import ReportDays
+from crewmark.reports.filters import ReportDays, ReportFilter, annotate_counted_minutes
 
 # The database's own collation can be bytewise, which sorts "Álvaro" and "de Souza" after "Zoe".
 NAME_SORT_KEY = Collate("user__display_name", "und-x-icu")
@@ -35,7 +35,7 @@ def sort_days(days: ReportDays, ordering: str, zone: ZoneInfo) -> ReportDays:
     return days.order_by(first_key, *PERSON_ORDERING, "date")
 
 
-def load_rows(days: ReportDays, row_ids: list[int]) -> list[DaySummary]:
-    """Load `row_ids` in order, without any that a concurrent punch took out of the filter."""
-    rows_by_id = days.select_related("user__department", "user__designation").in_bulk(row_ids)
-    return [rows_by_id[row_id] for row_id in row_ids if row_id in rows_by_id]
+def load_rows(row_ids: list[int], report_filter: ReportFilter) -> list[DaySummary]:
+    days = DaySummary.objects.select_related("user__department", "user__designation")
+    rows_by_id = annotate_counted_minutes(days, report_filter.project_id).in_bulk(row_ids)
+    return [rows_by_id[row_id] for row_id in row_ids]

@@ -44,7 +44,7 @@ class ReportView(APIView):
         row_ids = paginator.paginate_queryset(sorted_ids, request)
         totals, date_totals = compute_totals(days, report_filter)
         page = {
-            "results": load_rows(days, row_ids),
+            "results": load_rows(row_ids, report_filter),
             "next": paginator.next_url,
             "totals": totals,
             "date_totals": date_totals,

@@ -47,7 +47,21 @@ class DaySummary(models.Model):
     class Meta:
         verbose_name_plural = "day summaries"
         constraints = [models.UniqueConstraint(name="day_unique_date", fields=["user", "date"])]
-        indexes = [models.Index(name="day_company_date", fields=["company", "date"])]
+        indexes = [
+            # A report pages and totals its days from this index alone, without their wide rows.
+            models.Index(
+                name="day_company_date_totals",
+                fields=["company", "date"],
+                include=[
+                    "id",
+                    "user",
+                    "status",
+                    "worked_minutes",
+                    "overtime_minutes",
+                    "leave_day_count",
+                ],
+            )
+        ]
 
     def __str__(self) -> str:
         return self.date.isoformat()
