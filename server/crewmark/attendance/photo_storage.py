@@ -1,5 +1,8 @@
 """Stores punch photos under MEDIA_ROOT, which no URL serves directly."""
 
+import os
+from pathlib import PurePath
+
 from django.core.files.base import ContentFile, File
 from django.core.files.storage import FileSystemStorage
 
@@ -8,7 +11,12 @@ from crewmark.common.errors import NotFoundError
 
 
 def save_punch_photo(punch: Punch, jpeg: bytes) -> None:
-    _get_storage().save(_get_file_name(punch), ContentFile(jpeg))
+    """Return once `jpeg` is on disk, because the phone deletes its copy after the response."""
+    storage = _get_storage()
+    relative_path = PurePath(storage.save(_get_file_name(punch), ContentFile(jpeg)))
+    # A new file or directory survives a power cut only if its parent is flushed too.
+    for path in (relative_path, *relative_path.parents):
+        _flush_to_disk(storage.path(str(path)))
 
 
 def open_punch_photo(punch: Punch) -> "File[bytes]":
@@ -16,6 +24,14 @@ def open_punch_photo(punch: Punch) -> "File[bytes]":
         return _get_storage().open(_get_file_name(punch))
     except FileNotFoundError as error:
         raise NotFoundError(f"punch_id={punch.id} has no photo") from error
+
+
+def _flush_to_disk(path: str) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 def _get_storage() -> FileSystemStorage:

@@ -1,5 +1,6 @@
 from io import BytesIO
 from random import Random
+from unittest.mock import patch
 
 import pytest
 from PIL import ExifTags, Image
@@ -74,6 +75,16 @@ def test_photo_with_truncated_exif_is_accepted(selfie_worker):
     content = encode_image(build_noise(), "PNG", exif=Image.Exif().tobytes()[:11])
 
     assert post_selfie(selfie_worker, content).status_code == 201
+
+
+def test_punch_is_not_stored_unless_its_photo_reaches_disk(selfie_worker):
+    with (
+        patch("os.fsync", side_effect=OSError("disk full")),
+        pytest.raises(OSError, match="disk full"),
+    ):
+        post_selfie(selfie_worker)
+
+    assert not Punch.objects.exists()
 
 
 def test_selfie_without_photo_is_invalid(selfie_worker):
