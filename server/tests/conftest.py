@@ -1,6 +1,9 @@
 import pytest
+from asgiref.sync import sync_to_async
+from django.db import connections
 
 from tests.factories import CompanyFactory, ProjectFactory, SiteFactory, UserFactory
+from tests.notifications.support import EventSocket
 from tests.support import MONDAY, build_local_time
 
 
@@ -51,3 +54,18 @@ def supervisor(company, project, manager):
 @pytest.fixture
 def employee(company, project, supervisor):
     return UserFactory(company=company, project=project, supervisor=supervisor)
+
+
+@pytest.fixture
+async def open_socket(transactional_db):
+    sockets = []
+
+    async def open_event_socket(path="/ws/events"):
+        sockets.append(EventSocket(path))
+        await sockets[-1].connect(EventSocket.RECEIVE_TIMEOUT_SECONDS)
+        return sockets[-1]
+
+    yield open_event_socket
+    for event_socket in sockets:
+        await event_socket.disconnect()
+    await sync_to_async(connections.close_all)()

@@ -4,8 +4,12 @@ import uuid
 from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
+from crewmark.notifications.events import get_user_group
+from crewmark.notifications.publisher import publish_message
 from crewmark.notifications.services import PunchDetails, RequestDetails, notify_request_decided
 from tests.support import MONDAY, build_local_time
+
+SENTINEL_EVENT = {"type": "sentinel"}
 
 
 def build_request_details(user, **overrides):
@@ -48,3 +52,13 @@ class EventSocket(WebsocketCommunicator):
     async def receive_close_code(self):
         output = await self.receive_output(self.RECEIVE_TIMEOUT_SECONDS)
         return output["code"] if "code" in output else await self.receive_close_code()
+
+
+async def drain_events(socket, user):
+    """Return every event published to `socket` so far. A sentinel arrives after all of them."""
+    message = {"type": "forward.event", "event": SENTINEL_EVENT}
+    publish_message(get_user_group(user.id), message)
+    received_events = []
+    while (event := await socket.receive_event()) != SENTINEL_EVENT:
+        received_events.append(event)
+    return received_events

@@ -5,13 +5,11 @@ from django.db import transaction
 from crewmark.attendance.services.absences import record_absences
 from crewmark.attendance.services.reminders import store_due_reminders
 from crewmark.notifications import consumers, events
-from crewmark.notifications.publisher import publish_message
 from tests.factories import UserFactory
-from tests.notifications.support import notify_decision
+from tests.notifications.support import drain_events, notify_decision
 from tests.support import create_punch
 
 TEAM_PUNCH_EVENT = {"type": "refetch", "topics": ["attendance"], "throttled": True}
-SENTINEL_EVENT = {"type": "sentinel"}
 
 create_punch_async = sync_to_async(create_punch)
 
@@ -19,16 +17,6 @@ create_punch_async = sync_to_async(create_punch)
 @pytest.fixture
 def other_supervisor(company):
     return UserFactory(company=company, role__is_supervisor=True)
-
-
-async def drain_events(socket, user):
-    """Return every event published to `socket` so far. A sentinel arrives after all of them."""
-    message = {"type": "forward.event", "event": SENTINEL_EVENT}
-    publish_message(events.get_user_group(user.id), message)
-    received_events = []
-    while (event := await socket.receive_event()) != SENTINEL_EVENT:
-        received_events.append(event)
-    return received_events
 
 
 async def test_decision_reaches_its_user(subscribe_user, employee):
