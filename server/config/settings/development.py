@@ -6,7 +6,7 @@ from config.settings.base import *
 from config.settings.connections import build_channel_layers
 
 DEBUG = True
-SECRET_KEY = "development-only-secret-key-0123456789abcdef"
+SECRET_KEY = "development-only-secret-key-0123456789abcdefghijklmn"
 DATA_ENCRYPTION_KEYS = ["ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE="]
 ALLOWED_HOSTS = ["localhost", "127.0.0.1", env.str("DEV_HOST", default="[::1]")]
 

@@ -1,6 +1,5 @@
 """Turns a photo into a face embedding, with OpenCV's YuNet detector and SFace recognizer."""
 
-import hashlib
 import threading
 from functools import cache
 from pathlib import Path
@@ -8,16 +7,11 @@ from pathlib import Path
 import cv2
 import numpy as np
 from django.conf import settings
-from django.core.exceptions import ImproperlyConfigured
 from numpy.typing import NDArray
 from PIL import Image
 
-DETECTOR_FILE_NAME = "face_detection_yunet_2023mar_int8bq.onnx"
-RECOGNIZER_FILE_NAME = "face_recognition_sface_2021dec_int8bq.onnx"
-MODEL_DIGESTS = {
-    DETECTOR_FILE_NAME: "49f000ec501fef24739071fc7e68267d32209045b6822c0c72dce1da25726f10",
-    RECOGNIZER_FILE_NAME: "fb143eea07838aa532d1c95df5f69899974ea0140e1fba05e94204be13ed74ee",
-}
+from crewmark.faces.model_files import DETECTOR_FILE_NAME, RECOGNIZER_FILE_NAME, verify_model_files
+
 # Stored with each template.
 MODEL_NAME = RECOGNIZER_FILE_NAME
 EMBEDDING_SIZE = 128
@@ -31,15 +25,16 @@ Embedding = NDArray[np.float32]
 
 class FaceMatcher:
     def __init__(self, model_directory: Path) -> None:
+        verify_model_files(model_directory)
         cv2.setNumThreads(1)
         self._detector = cv2.FaceDetectorYN.create(
-            _verify_model_file(model_directory / DETECTOR_FILE_NAME),
+            str(model_directory / DETECTOR_FILE_NAME),
             "",
             (MAX_INPUT_SIDE_PX, MAX_INPUT_SIDE_PX),
             MIN_DETECTION_CONFIDENCE,
         )
         self._recognizer = cv2.FaceRecognizerSF.create(
-            _verify_model_file(model_directory / RECOGNIZER_FILE_NAME), ""
+            str(model_directory / RECOGNIZER_FILE_NAME), ""
         )
         # Models that threads share return wrong results without any error.
         self._lock = threading.Lock()
@@ -74,15 +69,3 @@ def normalize_vector(vector: Embedding) -> Embedding:
 
 def compute_distance(first: Embedding, second: Embedding) -> float:
     return float(np.linalg.norm(first - second))
-
-
-def _verify_model_file(path: Path) -> str:
-    if not path.is_file():
-        raise ImproperlyConfigured(f"face model {path} is missing from FACE_MODEL_DIRECTORY")
-    with path.open("rb") as model_file:
-        digest = hashlib.file_digest(model_file, "sha256").hexdigest()
-    if digest != MODEL_DIGESTS[path.name]:
-        raise ImproperlyConfigured(
-            f"face model {path} has sha256={digest}, expected {MODEL_DIGESTS[path.name]}"
-        )
-    return str(path)

@@ -7,11 +7,11 @@ from PIL import ExifTags, Image, ImageOps
 
 from crewmark.common.photos import decode_photo
 from crewmark.faces.matcher import (
-    DETECTOR_FILE_NAME,
     FaceMatcher,
     compute_distance,
     get_face_matcher,
 )
+from crewmark.faces.model_files import DETECTOR_FILE_NAME
 from crewmark.faces.verification import compute_score
 from tests.faces.support import encode_image, load_portrait
 
