@@ -1,4 +1,7 @@
+from threading import Event
+
 import pytest
+from channels_redis.core import RedisChannelLayer
 
 from config.settings.connections import build_channel_layers
 from crewmark.notifications import publisher
@@ -40,3 +43,19 @@ def test_decision_is_stored_and_listed(employee, supervisor, caplog):
     assert response.status_code == 200
     assert "was dropped" in caplog.text
     assert client.get("/api/v1/notifications").json()["results"][0]["refId"] == request_id
+
+
+def test_punch_is_answered_before_its_event_is_sent(employee, monkeypatch):
+    response_received = Event()
+    wait_results = []
+
+    async def send_after_response(*args):
+        wait_results.append(response_received.wait(timeout=10))
+
+    monkeypatch.setattr(RedisChannelLayer, "group_send", send_after_response)
+
+    post_punch(employee)
+    response_received.set()
+
+    flush_publisher()
+    assert wait_results == [True]
