@@ -75,7 +75,8 @@ export function createReadCache(
     for (const [cacheKey, query] of Object.entries(queries)) {
       if (
         userId &&
-        query?.status === QueryStatus.fulfilled &&
+        // Not `status`: a refetch can begin before subscribers hear of the last result.
+        query?.fulfilledTimeStamp !== undefined &&
         query.endpointName in CACHED_READ_SCHEMAS &&
         query.fulfilledTimeStamp !==
           storedReads.get(cacheKey)?.fulfilledTimeStamp
