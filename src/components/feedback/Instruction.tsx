@@ -25,5 +25,5 @@ export function Instruction({
 }
 
 const styles = StyleSheet.create({
-  instruction: { gap: spacing.xs, padding: spacing.xs },
+  instruction: { alignSelf: 'stretch', gap: spacing.xs, padding: spacing.xs },
 });

@@ -34,7 +34,8 @@ export function FenceDiagram({ reading }: FenceDiagramProps): ReactElement {
   const { colors } = useTheme();
   const distanceM = reading ? computeDistanceM(reading.fix, reading.site) : 0;
   const scale = reading
-    ? MAX_DRAWN_DISTANCE / Math.max(distanceM, reading.site.radiusM)
+    ? MAX_DRAWN_DISTANCE /
+      Math.max(distanceM + reading.fix.accuracyM, reading.site.radiusM)
     : 0;
   const fenceRadius = reading
     ? Math.max(MIN_FENCE_RADIUS, reading.site.radiusM * scale)
@@ -114,14 +115,16 @@ function PositionMarker({
         cy={y}
         r={accuracyRadius}
         fill={tones.danger.fill}
-        fillOpacity={0.22}
+        fillOpacity={0.1}
+        stroke={tones.danger.fill}
+        strokeOpacity={0.5}
       />
       <Circle
         cx={x}
         cy={y}
         r={9}
         fill={tones.danger.fill}
-        stroke={colors.text}
+        stroke="white"
         strokeWidth={3}
       />
       <Label
