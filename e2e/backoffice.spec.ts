@@ -9,6 +9,7 @@ import {
   PROJECT,
   runManagementCommand,
   SITE,
+  submitCredentials,
   test,
 } from './support';
 
@@ -30,20 +31,6 @@ async function createCompany(timezone: string) {
   ]);
   const password = /Password: (\w+)/.exec(output)?.[1] ?? '';
   return { companyCode, username: 'admin', password };
-}
-
-async function submitCredentials(
-  page: Page,
-  {
-    companyCode,
-    username,
-    password,
-  }: { companyCode: string; username: string; password: string },
-) {
-  await page.getByLabel('Company code').fill(companyCode);
-  await page.getByLabel('Username').fill(username);
-  await page.getByLabel(/^\s*Password/).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
 async function openSetupStep(page: Page, title: string) {

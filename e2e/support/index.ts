@@ -14,3 +14,4 @@ export {
   switchUser,
   updateDevice,
 } from './preview';
+export { submitCredentials } from './signInForm';

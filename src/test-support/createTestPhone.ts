@@ -15,6 +15,7 @@ import {
   buildPunch,
   buildTimestamp,
   buildToday,
+  COMPANY,
   SITE,
 } from './builders';
 
@@ -74,3 +75,20 @@ export async function createTestPhone({
 }
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
+
+export async function signInAs(
+  { apiAdapter, auth }: TestPhone & AppServices,
+  userId: string,
+): Promise<void> {
+  const { user } = buildProfile({ user: { id: userId } });
+  apiAdapter.setResponse('POST /auth/resolve', { data: COMPANY });
+  apiAdapter.setResponse('POST /auth/login', {
+    data: { token: `token-${userId}`, refreshToken: `refresh-${userId}`, user },
+  });
+  await auth.signOut();
+  await auth.signIn({
+    companyCode: COMPANY.code,
+    username: user.username,
+    password: 'secret',
+  });
+}

@@ -1,0 +1,205 @@
+import { screen } from '@testing-library/react-native';
+import { v4 as generateUuid } from 'uuid';
+
+import { getClockTime, MINUTE_MS } from '../../domain/time';
+import {
+  ASSIGNMENT,
+  buildPair,
+  buildProfile,
+  buildTimestamp,
+  TIMEZONE,
+} from '../../test-support/builders';
+import {
+  acceptPunch,
+  buildErrorResponse,
+} from '../../test-support/createTestPhone';
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+} from '../../test-support/renderApp';
+import {
+  buildBoardMember,
+  createSupervisorPhone,
+} from '../../test-support/team';
+
+function buildReport(displayName, { punchMethod = 'gps', ...overrides } = {}) {
+  const { user, role, policy } = buildProfile({ role: { punchMethod } });
+  return {
+    ...user,
+    id: generateUuid(),
+    displayName,
+    role,
+    policy,
+    assignments: [ASSIGNMENT],
+    faceEnrolledAt: null,
+    latestPair: null,
+    ...overrides,
+  };
+}
+
+async function renderCrew(reports) {
+  const phone = await createSupervisorPhone([buildBoardMember()]);
+  phone.apiAdapter.setResponse('GET /team/direct-reports', { data: reports });
+  await renderApp(phone);
+  await pressControl('Team');
+  await pressControl('Punch crew');
+  return {
+    ...phone,
+    listSentFields: () =>
+      phone.apiAdapter.listRequests('POST /punches').map(({ body }) => body),
+  };
+}
+
+async function selectAllAndContinue() {
+  await pressControl('Select all');
+  await pressControl(/^Continue with/);
+}
+
+it('lists members with no device first', async () => {
+  await renderCrew([
+    buildReport('Ana'),
+    buildReport('Mina', { hasDevice: false }),
+  ]);
+
+  expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/Mina/);
+});
+
+it.each([
+  ['Not assigned to this site', { assignments: [] }],
+  [
+    'Outside punch window',
+    {
+      policy: buildProfile({
+        policy: { windows: [{ weekday: 1, start: '22:00', end: '06:00' }] },
+      }).policy,
+    },
+  ],
+])(
+  'disables a member by their own rules: %s',
+  async (expectedReason, overrides) => {
+    await renderCrew([buildReport('Ana'), buildReport('Mina', overrides)]);
+
+    expect(
+      screen.getByRole('checkbox', { name: new RegExp(expectedReason) }),
+    ).toBeDisabled();
+  },
+);
+
+it('leaves members who are checked in out of Select all for an in', async () => {
+  await renderCrew([
+    buildReport('Ana', { latestPair: buildPair('08:00') }),
+    buildReport('Mina'),
+  ]);
+
+  await pressControl('Select all');
+
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(
+    /Mina/,
+  );
+});
+
+it('gives each punch the time of its own capture', async () => {
+  const { listSentFields } = await renderCrew([
+    buildReport('Ana'),
+    buildReport('Mina'),
+  ]);
+  await selectAllAndContinue();
+  await pressControl('Take photo');
+  await advanceTime(MINUTE_MS - 2000);
+  await pressControl('Take photo');
+  await advanceTime(5 * MINUTE_MS);
+
+  await pressControl('Confirm 2 punches');
+
+  const [firstAt, secondAt] = listSentFields().map(({ at }) => at);
+  expect(getClockTime(firstAt, TIMEZONE)).toBe('09:00');
+  expect(Date.parse(secondAt) - Date.parse(firstAt)).toBeGreaterThanOrEqual(
+    MINUTE_MS - 2000,
+  );
+});
+
+it('sends nothing before the supervisor confirms', async () => {
+  const { listSentFields } = await renderCrew([buildReport('Mina')]);
+  await selectAllAndContinue();
+
+  await pressControl('Take photo');
+
+  expect(listSentFields()).toEqual([]);
+});
+
+it.each([
+  ['gps', null, 'selfie'],
+  ['face', null, 'selfie'],
+  ['face', buildTimestamp('07:00'), 'face'],
+])(
+  'sends a %s role with faceEnrolledAt=%s as %s',
+  async (punchMethod, faceEnrolledAt, expectedMethod) => {
+    const { listSentFields } = await renderCrew([
+      buildReport('Mina', { punchMethod, faceEnrolledAt }),
+    ]);
+    await selectAllAndContinue();
+    await pressControl('Take photo');
+
+    await pressControl('Confirm 1 punch');
+
+    expect(listSentFields()).toMatchObject([{ method: expectedMethod }]);
+  },
+);
+
+it('names a member with a missed out before confirmation', async () => {
+  await renderCrew([
+    buildReport('Mina', {
+      latestPair: buildPair('07:56', undefined, '2027-02-26'),
+    }),
+  ]);
+  await selectAllAndContinue();
+
+  await pressControl('Take photo');
+
+  expect(
+    screen.getByText(/not out: Mina \(Fri 26 Feb, 07:56\)/),
+  ).toBeOnTheScreen();
+});
+
+it('leaves out a member who is skipped at the camera', async () => {
+  const mina = buildReport('Mina');
+  const { listSentFields } = await renderCrew([buildReport('Ana'), mina]);
+  await selectAllAndContinue();
+
+  await pressControl('Skip');
+  await pressControl('Take photo');
+  await pressControl('Confirm 1 punch');
+
+  expect(listSentFields()).toMatchObject([{ userId: mina.id }]);
+});
+
+it('sends a retake as a new punch for the failed member only', async () => {
+  const { apiAdapter, listSentFields } = await renderCrew([
+    buildReport('Ana'),
+    buildReport('Mina'),
+  ]);
+  apiAdapter.setResponse(
+    'POST /punches',
+    acceptPunch,
+    buildErrorResponse(422, 'face_mismatch'),
+    acceptPunch,
+  );
+  await selectAllAndContinue();
+  await pressControl('Take photo');
+  await pressControl('Take photo');
+  await pressControl('Confirm 2 punches');
+
+  await pressControl('Retake · Mina');
+  await pressControl('Take photo');
+  await pressControl('Confirm 1 punch');
+
+  const [, failedPunch, ...retakes] = listSentFields();
+  expect(retakes).toMatchObject([
+    {
+      userId: failedPunch.userId,
+      id: expect.not.stringMatching(failedPunch.id),
+    },
+  ]);
+  expect(screen.getByText('2 punches recorded')).toBeOnTheScreen();
+});
