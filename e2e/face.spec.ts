@@ -43,7 +43,7 @@ test('a face punch is blocked until the supervisor enrols the user, then accepte
   t,
 }) => {
   const page = await openApp(company.employee);
-  await pressButtons(page, 'Punch in');
+  await pressButtons(page, 'Punch in', 'Continue');
   await expect(
     page.getByText('Ask your supervisor to enrol your face'),
   ).toBeVisible();
@@ -86,7 +86,8 @@ test('a selfie is allowed after three failed face checks, and goes to review', a
   await enrolDefaultPortrait(company.supervisor, company.employee);
   const page = await openApp(company.employee, { cameraPicture: 'hopper' });
   await pressButtons(page, 'Punch in', 'Continue', 'Take photo');
-  await pressButtons(page, 'Retake', 'Take photo', 'Retake', 'Take photo');
+  await pressButtons(page, 'Try again', 'Take photo');
+  await pressButtons(page, 'Try again', 'Take photo');
 
   await pressButtons(page, 'Use a selfie instead', 'Take photo');
 
