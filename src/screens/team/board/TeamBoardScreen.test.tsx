@@ -74,7 +74,10 @@ it('marks a member with an uncorrected missed out on an earlier date', async () 
   const phone = await createSupervisorPhone(MEMBERS);
   const pair = buildPair('08:00', undefined, '2027-02-26');
   phone.apiAdapter.setResponse('GET /team/missed-outs', {
-    data: [{ userId: MEMBER_ID, userName: 'Mina Das', pair }],
+    data: {
+      results: [{ userId: MEMBER_ID, userName: 'Mina Das', pair }],
+      next: null,
+    },
   });
 
   await openBoard(phone);
