@@ -12,7 +12,7 @@ interface PendingCorrectionBannerProps {
   member: MemberReference | undefined;
 }
 
-/** A missed out offers Fix until its correction is approved, so this prevents a second filing. */
+/** A missed out offers Fix until its correction is approved, so people come back to this form. */
 export function PendingCorrectionBanner({
   date,
   member,
