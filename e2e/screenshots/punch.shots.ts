@@ -98,7 +98,7 @@ test('results and sync', async ({ company, openApp, t }) => {
   await pressButtons(page, t('common.done'));
   await capture(page, 'home-pending-sync');
 
-  await pressButtons(page, t('sync.view'));
+  await pressButtons(page, t('common.view'));
   await captureWithText(page, t('sync.pendingNotice'), 'sync-pending');
 
   await page.route(
@@ -182,7 +182,7 @@ test('outside the window', async ({ createCompany, openApp, t }) => {
     route.fulfill({ json: [] }),
   );
   await pressButtons(page, t('common.done'), t('common.punchButton.in.label'));
-  await captureWithText(page, t('punch.notNow'), 'punch-no-assignment');
+  await captureWithText(page, t('common.notNow'), 'punch-no-assignment');
 });
 
 test('proxy punch', async ({ createCompany, clock, openApp, t }) => {
@@ -201,7 +201,7 @@ test('proxy punch', async ({ createCompany, clock, openApp, t }) => {
   ).sendPunch({ at: clock.getInstant('07:56', -1) });
   const page = await openApp(supervisor);
   await page.getByRole('tab').nth(1).click();
-  await pressButtons(page, t('team.punchCrew'), t('punch.proxy.selectAll'));
+  await pressButtons(page, t('team.punchCrew'), t('common.selectAll'));
   await capture(page, 'proxy-members');
 
   await pressButtons(

@@ -1,7 +1,10 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import { DEFAULT_LANGUAGE, type Language, LANGUAGES } from './languages';
+import { bn } from './locales/bn';
 import { en } from './locales/en';
+import { es } from './locales/es';
+import { hi } from './locales/hi';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,7 +21,12 @@ export function createI18n(language: Language): I18n {
     lng: language,
     fallbackLng: DEFAULT_LANGUAGE,
     supportedLngs: LANGUAGES,
-    resources: { en: { translation: en } },
+    resources: {
+      en: { translation: en },
+      hi: { translation: hi },
+      bn: { translation: bn },
+      es: { translation: es },
+    },
     // React Native renders strings as plain text, so HTML escapes would be visible.
     interpolation: { escapeValue: false },
   });

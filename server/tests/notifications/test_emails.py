@@ -90,7 +90,7 @@ def test_decision_is_emailed_once(company, supervisor, create_recipient, mailbox
     [
         ("es", "Entrada rechazada", "1 marzo 2027, 08:05"),
         ("hi", "पंच इन नामंज़ूर", "1 मार्च 2027, 08:05"),
-        ("bn", "পাঞ্চ ইন প্রত্যাখ্যাত", "1 মার্চ 2027, 08:05"),
+        ("bn", "পাঞ্চ ইন নামঞ্জুর", "1 মার্চ 2027, 08:05"),
     ],
 )
 def test_email_uses_user_language_and_company_time(

@@ -26,7 +26,7 @@ export function SyncBanner({ fallback }: SyncBannerProps): ReactElement {
   const pendingCount = useAppSelector(selectPendingPunches).length;
   const rejectedCount = useAppSelector(selectRejectedPunches).length;
   const action = {
-    label: t('sync.view'),
+    label: t('common.view'),
     onPress: () => navigation.navigate('Sync'),
   };
 

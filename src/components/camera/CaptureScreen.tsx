@@ -88,7 +88,7 @@ export function CaptureScreen({
           label: t('punch.tryAgain'),
           onPress: () => setStatus('starting'),
         }}
-        secondaryAction={{ label: t('punch.notNow'), onPress: onClose }}
+        secondaryAction={{ label: t('common.notNow'), onPress: onClose }}
       />
     );
   }

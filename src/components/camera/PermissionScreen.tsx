@@ -37,7 +37,7 @@ export function PermissionScreen({
             : t('punch.permission.openSettings'),
         onPress: permission.requestAccess,
       }}
-      secondaryAction={{ label: t('punch.notNow'), onPress: onClose }}
+      secondaryAction={{ label: t('common.notNow'), onPress: onClose }}
     />
   );
 }

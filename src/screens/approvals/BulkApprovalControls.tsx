@@ -59,8 +59,8 @@ export function BulkApprovalFooter({
         variant="secondary"
         label={t(
           bulk.isEverythingSelected
-            ? 'approvals.selection.none'
-            : 'approvals.selection.all',
+            ? 'common.clearSelection'
+            : 'common.selectAll',
         )}
         isDisabled={bulk.isApproving}
         onPress={bulk.toggleAll}

@@ -56,7 +56,7 @@ export function PermissionsPrimerScreen({
           />
           <Button
             variant="text"
-            label={t('settings.primer.skip')}
+            label={t('common.notNow')}
             isDisabled={isRequesting}
             onPress={() => navigation.goBack()}
           />

@@ -22,7 +22,7 @@ export function HomeHeader({ liveDay }: { liveDay: LiveDay }): ReactElement {
   return (
     <View style={styles.header}>
       <Touchable
-        aria-label={t('home.openSettings')}
+        aria-label={t('settings.title')}
         hitSlop={spacing.sm}
         onPress={() => navigation.navigate('Settings')}
       >

@@ -26,7 +26,7 @@ export function MissedOutBanner({
     <Banner
       tone="warning"
       icon={ClockAlert}
-      message={t('home.missedOut', {
+      message={t('timesheet.missedOutOn', {
         date: formatDate(missedPair.workDate, 'short'),
       })}
       action={{

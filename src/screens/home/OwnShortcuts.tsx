@@ -9,9 +9,19 @@ import { ButtonRow } from '../../components/controls/ButtonRow';
 import { Shortcut } from '../../components/controls/Shortcut';
 
 const SHORTCUTS = [
-  { routeName: 'Timesheet', icon: CalendarDays, tone: 'success' },
-  { routeName: 'Leave', icon: TreePalm, tone: 'info' },
-  { routeName: 'Requests', icon: FilePen, tone: 'warning' },
+  {
+    routeName: 'Timesheet',
+    labelKey: 'timesheet.title',
+    icon: CalendarDays,
+    tone: 'success',
+  },
+  { routeName: 'Leave', labelKey: 'leave.title', icon: TreePalm, tone: 'info' },
+  {
+    routeName: 'Requests',
+    labelKey: 'requests.title',
+    icon: FilePen,
+    tone: 'warning',
+  },
 ] as const;
 
 /** A supervisor's way to the screens that an employee has as tabs. */
@@ -21,12 +31,12 @@ export function OwnShortcuts(): ReactElement {
 
   return (
     <ButtonRow>
-      {SHORTCUTS.map(({ routeName, icon, tone }) => (
+      {SHORTCUTS.map(({ routeName, labelKey, icon, tone }) => (
         <Shortcut
           key={routeName}
           icon={icon}
           tone={tone}
-          label={t(`home.shortcut.${routeName}`)}
+          label={t(labelKey)}
           onPress={() => navigation.navigate(routeName)}
         />
       ))}

@@ -80,7 +80,7 @@ export function ApplyLeaveScreen({
       />
       <CardGroup>
         <SwitchRow
-          title={t('leave.form.halfDay')}
+          title={t('timesheet.halfDay')}
           subtitle={t('leave.form.halfDayHint')}
           value={values.halfDay}
           onChange={halfDay => updatePeriod({ halfDay })}

@@ -16,7 +16,7 @@ export function useDateSections(
   const { timezone } = useProfile().company;
   const today = useLocalDate();
   const relativeTitles = {
-    [today]: t('notifications.today'),
+    [today]: t('timesheet.today'),
     [addDays(today, -1)]: t('notifications.yesterday'),
   };
 

@@ -55,7 +55,7 @@ export function PunchScreen({
           onPress: assignmentsQuery.refetch,
         }}
         secondaryAction={{
-          label: t('punch.notNow'),
+          label: t('common.notNow'),
           onPress: () => navigation.goBack(),
         }}
       />

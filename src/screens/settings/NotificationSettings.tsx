@@ -26,7 +26,7 @@ export function NotificationSettings(): ReactElement {
 
   return (
     <>
-      <SectionHeader title={t('settings.notifications.title')} />
+      <SectionHeader title={t('notifications.title')} />
       {permission.isOff && (
         <Banner
           tone="warning"

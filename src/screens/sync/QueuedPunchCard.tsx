@@ -48,7 +48,7 @@ export function QueuedPunchCard({
           delivery.status === 'rejected' && (
             <LinkButton
               tone="neutral"
-              label={t('common.dismiss')}
+              label={t('sync.dismiss')}
               onPress={onDismiss}
             />
           )
@@ -67,7 +67,7 @@ export function QueuedPunchCard({
           />
           <Button
             isCompact
-            label={t('timesheet.requestCorrection')}
+            label={t('requests.correction.title')}
             onPress={() =>
               navigation.navigate('Correction', {
                 date: punch.workDate,

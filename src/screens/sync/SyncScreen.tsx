@@ -107,7 +107,7 @@ export function SyncScreen(): ReactElement {
         tone="danger"
         title={t('sync.dismissTitle')}
         body={t('sync.dismissBody')}
-        confirmLabel={t('common.dismiss')}
+        confirmLabel={t('sync.dismiss')}
         onConfirm={() => punchToDismiss && dismissPunch(punchToDismiss)}
         onClose={() => setPunchToDismiss(null)}
       />

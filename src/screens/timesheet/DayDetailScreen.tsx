@@ -65,12 +65,12 @@ export function DayDetailScreen({
       <CardGroup>
         <ListRow
           icon={FilePen}
-          title={t('timesheet.requestCorrection')}
+          title={t('requests.correction.title')}
           onPress={openCorrection}
         />
         <ListRow
           icon={Timer}
-          title={t('timesheet.claimOvertime')}
+          title={t('requests.overtime.title')}
           onPress={() => navigation.navigate('Overtime', { date, member })}
         />
       </CardGroup>

@@ -95,16 +95,10 @@ it('shows a reminder once although a restart replans it', async () => {
 
 it('rewrites the reminders when the language changes', async () => {
   const { i18n } = await startServices(phone);
-  i18n.addResource(
-    'es',
-    'translation',
-    'notifications.punch_in_reminder.title',
-    'Turno: {{time}}',
-  );
 
   await i18n.changeLanguage('es');
 
-  expect((await getNextReminder())?.title).toBe('Turno: 08:00');
+  expect((await getNextReminder())?.title).toBe('Tu turno empieza a las 08:00');
 });
 
 it('cancels the reminders when the user turns them off', async () => {

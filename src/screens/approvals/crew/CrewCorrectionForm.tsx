@@ -72,9 +72,7 @@ export function CrewCorrectionForm({
         action={
           <LinkButton
             label={t(
-              isEveryoneSelected
-                ? 'approvals.selection.none'
-                : 'approvals.selection.all',
+              isEveryoneSelected ? 'common.clearSelection' : 'common.selectAll',
             )}
             onPress={() =>
               form.pickValue(

@@ -43,7 +43,7 @@ export function PunchNotices({ punch }: { punch: Punch }): ReactElement {
             }
             title={t(
               isRejected
-                ? 'requests.history.rejected'
+                ? 'approvals.punch.rejectedBy'
                 : 'approvals.punch.acceptedBy',
               { name: punch.reviewedByName },
             )}

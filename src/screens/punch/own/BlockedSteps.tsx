@@ -41,7 +41,7 @@ export function OutsideWindowStep({
         onPress: () => navigation.goBack(),
       }}
       secondaryAction={{
-        label: t('timesheet.requestCorrection'),
+        label: t('requests.correction.title'),
         onPress: onRequestCorrection,
       }}
     />

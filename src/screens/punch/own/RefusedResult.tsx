@@ -57,11 +57,13 @@ export function RefusedResult({
       onPress: () => navigation.goBack(),
     };
     const correction = {
-      label: t('timesheet.requestCorrection'),
+      label: t('requests.correction.title'),
       onPress: onRequestCorrection,
     };
     const lastAction =
-      punch.type === 'out' ? correction : { ...done, label: t('punch.notNow') };
+      punch.type === 'out'
+        ? correction
+        : { ...done, label: t('common.notNow') };
     if (code === 'outside_window') {
       return [correction, done];
     }

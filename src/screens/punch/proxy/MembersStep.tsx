@@ -63,9 +63,7 @@ export function MembersStep({
             action={
               <LinkButton
                 label={
-                  count > 0
-                    ? t('punch.proxy.clearSelection')
-                    : t('punch.proxy.selectAll')
+                  count > 0 ? t('common.clearSelection') : t('common.selectAll')
                 }
                 onPress={choice.toggleAll}
               />
@@ -122,10 +120,7 @@ function CandidateRow({
       subtitle={
         'refusal' in candidate
           ? t(`punch.refusal.${candidate.refusal}.title`)
-          : joinDetails(
-              punchState,
-              !member.hasDevice && t('punch.proxy.noPhone'),
-            )
+          : joinDetails(punchState, !member.hasDevice && t('team.row.noDevice'))
       }
       isSelected={choice.targets.some(target => target.member.id === member.id)}
       isDisabled={'refusal' in candidate}

@@ -61,7 +61,7 @@ export function CorrectionScreen({
       <TimezoneNote />
       {projectOptions.length > 1 && (
         <SelectField
-          label={t('requests.correction.project')}
+          label={t('punch.result.project')}
           icon={Briefcase}
           options={projectOptions}
           value={values.projectId}

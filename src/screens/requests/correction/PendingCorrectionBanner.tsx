@@ -36,7 +36,7 @@ export function PendingCorrectionBanner({
       tone="info"
       message={t('requests.correction.alreadyPending')}
       action={{
-        label: t('requests.correction.view'),
+        label: t('common.view'),
         onPress: () =>
           navigation.navigate('RequestDetail', { requestId: correction.id }),
       }}

@@ -46,13 +46,13 @@ export function RequestOverview({
         )}
         {request.kind === 'correction' && (
           <DetailRow
-            label={t('requests.detail.duration')}
+            label={t('timesheet.hours')}
             value={formatDuration(request.requestedMinutes)}
           />
         )}
         {request.kind === 'correction' && request.projectName !== null && (
           <DetailRow
-            label={t('requests.correction.project')}
+            label={t('punch.result.project')}
             value={request.projectName}
           />
         )}

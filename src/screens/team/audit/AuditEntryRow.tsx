@@ -31,7 +31,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   );
   const subtitleLines = [
     detail,
-    comment && t('team.audit.comment', { comment }),
+    comment && t('requests.quote', { text: comment }),
     t('team.audit.recordedAt', { time: formatter.formatDateTime(entry.at) }),
   ];
   const pressHandlers = {

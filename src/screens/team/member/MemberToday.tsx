@@ -34,7 +34,7 @@ export function MemberToday({ member, today }: MemberTodayProps): ReactElement {
       {missedOutDate !== undefined && (
         <Banner
           tone="warning"
-          message={t('team.member.missedOutOn', {
+          message={t('timesheet.missedOutOn', {
             date: formatDate(missedOutDate, 'short'),
           })}
           action={{
