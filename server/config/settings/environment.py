@@ -52,7 +52,9 @@ def read_url(name: str, *prefixes: str) -> str:
 
 
 def read_database(name: str) -> dict[str, Any]:
-    return dict(environ.Env.db_url_config(read_url(name, "postgres://", "postgresql://")))
+    database = environ.Env.db_url_config(read_url(name, "postgres://", "postgresql://"))
+    # PostgreSQL's JIT compiler takes seconds over a report query that runs in milliseconds.
+    return {**database, "OPTIONS": {"options": "-c jit=off", **database.get("OPTIONS", {})}}
 
 
 def read_writable_directory(name: str) -> str:
