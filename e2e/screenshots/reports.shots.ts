@@ -7,11 +7,9 @@ import { pickDateTime } from '../support/requests';
 import { capture, test } from '../support/screenshots';
 
 function getHoursHeading(page: Page, t: TFunction) {
-  return page
-    .getByRole('button')
-    .filter({
-      hasText: new RegExp(`^${t('reports.table.column.workedMinutes')}$`),
-    });
+  return page.getByRole('button').filter({
+    hasText: new RegExp(`^${t('reports.table.column.workedMinutes')}$`),
+  });
 }
 
 async function captureTable(page: Page, t: TFunction, name: string) {
@@ -29,6 +27,7 @@ test('reports table, filters and export', async ({ demo, openApp, t }) => {
   await captureTable(page, t, 'reports-table');
 
   await chooseFilter(page, t, 'status', t('timesheet.status.present'));
+  await page.getByText(t('reports.table.column.date'), { exact: true }).click();
   await captureTable(page, t, 'reports-marks');
 
   await chooseFilter(page, t, 'status', t('timesheet.status.absent'));

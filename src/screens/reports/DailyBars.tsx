@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -11,10 +11,11 @@ import { useRangeLabel } from './filters/useRangeLabel';
 
 const MAX_SEGMENT_BAR_COUNT = 62;
 
-/** A bar per day: of hours, or of records where nobody worked. A long range scrolls sideways. */
+/** A bar per day: of hours, or of records where nobody worked. A long range scrolls back from its end. */
 export function DailyBars({ page }: { page: LoadedReportPage }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const scrollViewRef = useRef<ScrollView>(null);
   const { filter, totals, dateTotals } = page;
   const dates = useRangeLabel(filter);
   const hasHours = totals.workedMinutes > 0;
@@ -31,7 +32,11 @@ export function DailyBars({ page }: { page: LoadedReportPage }): ReactElement {
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
+      onContentSizeChange={() =>
+        scrollViewRef.current?.scrollToEnd({ animated: false })
+      }
       alwaysBounceHorizontal={false}
       contentContainerStyle={styles.content}
     >

@@ -51,7 +51,7 @@ export function FaceDataScreen({
         <ListRow
           leading={<Icon icon={ShieldCheck} color="success" />}
           title={t('faces.consent.purpose.title')}
-          subtitle={t('faces.consent.purpose.body')}
+          subtitle={t('settings.face.purpose')}
         />
       </CardGroup>
       <CardGroup>

@@ -24,6 +24,12 @@ export function TableRow({ row, dateStyle }: TableRowProps): ReactElement {
   const navigation = useNavigation();
   const { formatDate, formatDuration, formatTime } = useFormatter();
   const status = describeDayStatus(row, t);
+  const isOnShift = row.openPairStartedAt !== null;
+  // Only closed pairs count, so a first shift in progress has no hours yet.
+  const hours =
+    isOnShift && row.workedMinutes === 0
+      ? '—'
+      : formatDuration(row.workedMinutes);
   const member = { id: row.userId, displayName: row.displayName };
 
   return (
@@ -53,7 +59,7 @@ export function TableRow({ row, dateStyle }: TableRowProps): ReactElement {
         }
         lastOut={
           <Text variant="caption" align="right">
-            {formatTime(row.lastOut)}
+            {isOnShift ? t('timesheet.now') : formatTime(row.lastOut)}
           </Text>
         }
         hours={
@@ -62,7 +68,7 @@ export function TableRow({ row, dateStyle }: TableRowProps): ReactElement {
             color={row.workedMinutes > 0 ? 'default' : 'muted'}
             align="right"
           >
-            {formatDuration(row.workedMinutes)}
+            {hours}
           </Text>
         }
       />
