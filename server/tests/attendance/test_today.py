@@ -1,7 +1,9 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.attendance.support import correct_monday
-from tests.support import TUESDAY, create_client, create_punch
+from tests.support import MONDAY, TUESDAY, create_client, create_punch
 
 
 def get_today(user):
@@ -44,3 +46,10 @@ def test_earlier_missed_out_is_reported_until_corrected(employee, set_clock):
     correct_monday(employee, "08:00", "17:00")
 
     assert get_today(employee)["earlierMissedOut"] is None
+
+
+def test_earlier_missed_out_is_reported_after_weeks_without_a_punch(employee, set_clock):
+    create_punch(employee, "in", "08:00")
+    set_clock("08:00", MONDAY + timedelta(weeks=3))
+
+    assert get_today(employee)["earlierMissedOut"]["workDate"] == "2027-03-01"

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import date
 
+from django.db.models import OuterRef, Q, Subquery
 from django.utils import timezone
 
 from crewmark.accounts.models import User
@@ -15,7 +16,7 @@ from crewmark.attendance.selectors.calendar import WorkCalendar
 @dataclass(frozen=True)
 class Today:
     summary: DaySummary
-    # The user's latest pair, if it lies on a recent earlier date and was never closed.
+    # The user's latest pair, if it lies on an earlier date and was never closed.
     earlier_missed_out: Pair | None
 
 
@@ -25,10 +26,20 @@ def list_day_summaries(*, user: User, start_date: date, end_date: date) -> list[
     return [_get_summary(calendar, work_date) for work_date in list_dates(start_date, end_date)]
 
 
+def select_latest_worked_day_id(user: User | OuterRef) -> Subquery:
+    worked_days = DaySummary.objects.filter(user=user, first_in__isnull=False)
+    return Subquery(worked_days.order_by("-date").values("id")[:1])
+
+
 def get_today(user: User) -> Today:
     now = timezone.now()
     zone = user.company.zone
-    calendar = WorkCalendar(user, *get_candidate_date_range(now, zone), now)
+    date_range = get_candidate_date_range(now, zone)
+    calendar = WorkCalendar(user, *date_range, now)
+    summaries = DaySummary.objects.filter(
+        Q(user=user, date__range=date_range) | Q(id=select_latest_worked_day_id(user))
+    )
+    calendar.summaries = {summary.date: summary for summary in summaries}
     worked_dates = [work_date for work_date, summary in calendar.summaries.items() if summary.pairs]
     latest_pair = calendar.summaries[max(worked_dates)].day.pairs[-1] if worked_dates else None
     if latest_pair and latest_pair.is_open_at(now):

@@ -1,11 +1,10 @@
 """Loads team members with what a supervisor needs to punch for them, offline too."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Prefetch, QuerySet
-from django.utils import timezone
+from django.db.models import OuterRef, Prefetch, QuerySet
 
 from crewmark.accounts.choices import UserStatus
 from crewmark.accounts.models import User
@@ -13,10 +12,8 @@ from crewmark.accounts.reporting_chain import get_visible_user
 from crewmark.accounts.selectors import list_current_assignments
 from crewmark.attendance.models import DaySummary
 from crewmark.attendance.rules.pairs import Pair
-from crewmark.companies.models import Company
+from crewmark.attendance.selectors.days import select_latest_worked_day_id
 from crewmark.faces.selectors import list_usable_enrolments
-
-LATEST_PAIR_MAX_AGE = timedelta(days=7)
 
 
 @dataclass(frozen=True)
@@ -41,7 +38,7 @@ def get_member_profile(*, viewer: User, user_id: UUID) -> MemberProfile:
 def _load_profiles(viewer: User, users: QuerySet[User]) -> list[MemberProfile]:
     enrolments = list_usable_enrolments().filter(user__in=users)
     enrolment_times = dict(enrolments.values_list("user_id", "created_at"))
-    latest_pairs = _load_latest_pairs(viewer.company, users)
+    latest_pairs = _load_latest_pairs(users)
     users = users.select_related("department", "designation", "role__policy").prefetch_related(
         Prefetch("assignments", list_current_assignments(viewer.company))
     )
@@ -56,11 +53,7 @@ def _load_profiles(viewer: User, users: QuerySet[User]) -> list[MemberProfile]:
     ]
 
 
-def _load_latest_pairs(company: Company, users: QuerySet[User]) -> dict[UUID, Pair]:
-    start_date = company.get_local_date(timezone.now()) - LATEST_PAIR_MAX_AGE
-    latest_worked_days = (
-        DaySummary.objects.filter(user__in=users, date__gte=start_date, first_in__isnull=False)
-        .order_by("user_id", "-date")
-        .distinct("user_id")
-    )
+def _load_latest_pairs(users: QuerySet[User]) -> dict[UUID, Pair]:
+    day_ids = users.values(day_id=select_latest_worked_day_id(OuterRef("id")))
+    latest_worked_days = DaySummary.objects.filter(id__in=day_ids)
     return {summary.user_id: summary.day.pairs[-1] for summary in latest_worked_days}

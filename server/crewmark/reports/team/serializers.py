@@ -20,7 +20,7 @@ class DirectReportSerializer(serializers.Serializer[MemberProfile]):
     policy = PunchPolicySerializer(source="user.role.policy")
     assignments = AssignmentSerializer(source="user.assignments", many=True)
     face_enrolled_at = serializers.DateTimeField(allow_null=True)
-    latest_pair = PairSerializer(allow_null=True, help_text="From the last 7 days.")
+    latest_pair = PairSerializer(allow_null=True)
 
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
         # The API has the user's own fields at the top level, not nested.

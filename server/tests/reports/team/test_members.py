@@ -4,7 +4,7 @@ import pytest
 
 from tests.faces.support import store_template
 from tests.factories import UserFactory
-from tests.support import MONDAY, create_client, create_punch
+from tests.support import MONDAY, TUESDAY, create_client, create_punch
 
 
 def list_direct_reports(supervisor):
@@ -39,22 +39,21 @@ def test_direct_report_has_what_an_offline_proxy_punch_needs(supervisor, employe
 
 
 def test_latest_pair_is_the_last_of_the_latest_worked_day(supervisor, employee, set_clock):
-    tuesday = MONDAY + timedelta(days=1)
     create_punch(employee, "in", "08:00")
     for punch_type, clock_time in [("in", "08:00"), ("out", "12:00"), ("in", "13:30")]:
-        create_punch(employee, punch_type, clock_time, tuesday)
-    set_clock("14:00", tuesday)
+        create_punch(employee, punch_type, clock_time, TUESDAY)
+    set_clock("14:00", TUESDAY)
 
     pair = list_direct_reports(supervisor)[0]["latestPair"]
 
     assert (pair["inAt"], pair["state"]) == ("2027-03-02T08:00:00Z", "open")
 
 
-def test_latest_pair_is_null_after_a_week(supervisor, employee, set_clock):
+def test_latest_pair_is_kept_after_weeks_without_a_punch(supervisor, employee, set_clock):
     create_punch(employee, "in", "08:00")
-    set_clock("08:00", MONDAY + timedelta(days=8))
+    set_clock("08:00", MONDAY + timedelta(weeks=3))
 
-    assert list_direct_reports(supervisor)[0]["latestPair"] is None
+    assert list_direct_reports(supervisor)[0]["latestPair"]["state"] == "missed_out"
 
 
 @pytest.mark.parametrize(("viewer_fixture", "expected"), [("supervisor", True), ("manager", False)])
