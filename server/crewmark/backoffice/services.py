@@ -5,7 +5,7 @@ from django.db import connection, transaction
 
 from crewmark.accounts.choices import UserStatus
 from crewmark.accounts.models import User
-from crewmark.attendance.services.absences import record_absences
+from crewmark.attendance.services.absences import exempt_from_due_absences, record_absences
 from crewmark.backoffice.passwords import IssuedPassword, set_generated_password
 from crewmark.backoffice.supervisors import check_supervisor, transfer_direct_reports
 from crewmark.companies.choices import PunchMethod
@@ -69,3 +69,4 @@ def enable_user(user: User) -> None:
     if user.supervisor and check_supervisor(user, user.supervisor, is_cycle=False):
         user.supervisor = None
     user.save(update_fields=["status", "disabled_at", "supervisor"])
+    exempt_from_due_absences(user)

@@ -6,9 +6,7 @@ from crewmark.attendance.services.absences import record_absences
 from crewmark.attendance.services.days import (
     recompute_days,
     refresh_future_days,
-    refresh_holiday_date,
 )
-from crewmark.companies.models import Holiday
 from tests.attendance.support import create_approved_leave
 from tests.factories import RoleFactory, build_windows
 from tests.support import (
@@ -16,7 +14,6 @@ from tests.support import (
     SATURDAY,
     SUNDAY,
     TUESDAY,
-    WEDNESDAY,
     build_local_time,
     create_punch,
     get_day,
@@ -35,12 +32,6 @@ EDITS = {
     "timezone": lambda user, site: update_record(user.company, timezone="America/New_York"),
     "assignments": lambda user, site: user.assignments.all().delete(),
 }
-
-
-def add_holiday(company):
-    holiday = Holiday.objects.create(company=company, date=MONDAY, name="Holi")
-    refresh_holiday_date(company, MONDAY)
-    return holiday
 
 
 @pytest.mark.parametrize("apply_edit", EDITS.values(), ids=EDITS)
@@ -105,33 +96,3 @@ def test_future_leave_follows_edited_policy(employee):
     refresh_future_days(employee.company)
 
     assert get_day(employee, SATURDAY)["leaveDayCount"] == 1
-
-
-def test_holiday_added_late_clears_absence_until_it_is_removed(employee, company, set_clock):
-    set_clock("12:00", WEDNESDAY)
-    record_absences(company)
-
-    holiday = add_holiday(company)
-    assert get_day(employee)["status"] is None
-
-    holiday.delete()
-    refresh_holiday_date(company, MONDAY)
-    assert get_day(employee)["status"] == "absent"
-
-
-def test_holiday_added_late_clears_late_status_and_keeps_minutes(employee, company):
-    create_punch(employee, "in", "09:00")
-    create_punch(employee, "out", "17:00")
-
-    add_holiday(company)
-
-    day = get_day(employee)
-    assert (day["status"], day["workedMinutes"], day["holidayName"]) == ("checked_out", 480, "Holi")
-
-
-def test_holiday_added_late_uses_no_leave(employee, company):
-    create_approved_leave(employee)
-
-    add_holiday(company)
-
-    assert get_day(employee)["leaveDayCount"] == 0

@@ -171,6 +171,17 @@ def test_enabled_user_has_no_absences_for_disabled_period(browser, employee, set
     assert get_day(employee, TUESDAY)["status"] is None
 
 
+def test_user_enabled_after_late_after_is_absent_only_from_next_day(browser, employee, set_clock):
+    browser.post(build_record_url(employee, "disable_account"))
+    set_clock("14:00")
+
+    browser.post(build_record_url(employee, "enable_account"))
+
+    employee.refresh_from_db()
+    set_clock("14:00", TUESDAY)
+    assert [get_day(employee, day)["status"] for day in (MONDAY, TUESDAY)] == [None, "absent"]
+
+
 def test_user_without_history_can_be_deleted(browser, employee):
     delete_record(browser, employee)
 

@@ -7,6 +7,7 @@ from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
+from crewmark.accounts.locks import lock_all_users, lock_company
 from crewmark.accounts.models import User
 from crewmark.attendance.models import DaySummary, Punch
 from crewmark.attendance.rules.day import Day
@@ -42,8 +43,12 @@ def refresh_future_days(company: Company) -> None:
     refresh_summaries(company, Q(date__gt=company.get_local_date(timezone.now())))
 
 
+@transaction.atomic
 def refresh_holiday_date(company: Company, holiday_date: date) -> None:
     """Apply a holiday that was added or removed, so that a late entry clears its absences."""
+    # Wait for the jobs and punches that have read the old holidays but not yet stored their days.
+    lock_company(company)
+    lock_all_users(company)
     refresh_summaries(company, Q(date=holiday_date))
 
 
