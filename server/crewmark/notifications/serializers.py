@@ -49,6 +49,7 @@ class MarkReadSerializer(serializers.Serializer[Any]):
     ids = serializers.ListField(
         child=serializers.UUIDField(),
         required=False,
+        allow_null=True,
         max_length=MAX_READ_ID_COUNT,
         help_text="All of the caller's notifications if omitted.",
     )

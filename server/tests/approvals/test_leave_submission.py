@@ -13,6 +13,7 @@ from tests.approvals.support import (
     file_leave,
     get_request,
     list_result_ids,
+    post_json,
     post_leave,
     reject_request,
 )
@@ -126,3 +127,15 @@ def test_supervisor_lists_a_members_leave_only_on_request(employee, supervisor):
 
     assert list_result_ids(supervisor, "/leave-requests") == []
     assert list_result_ids(supervisor, "/leave-requests", user_id=employee.id) == [leave["id"]]
+
+
+def test_null_optional_fields_take_their_defaults(employee):
+    nulls = dict.fromkeys(["id", "user_id", "half_day", "reason"])
+
+    response = post_json(
+        employee, "/leave-requests", type="sick", start=MONDAY, end=MONDAY, **nulls
+    )
+
+    leave = response.json()
+    assert response.status_code == 201
+    assert (leave["userId"], leave["halfDay"], leave["reason"]) == (str(employee.id), False, "")

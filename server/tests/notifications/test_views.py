@@ -46,8 +46,9 @@ def test_list_requires_token(db):
     assert APIClient().get("/api/v1/notifications").status_code == 401
 
 
-def test_read_without_ids_marks_all_own_notifications(employee, supervisor, notifications):
-    assert post_read(employee, {}).status_code == 204
+@pytest.mark.parametrize("body", [{}, {"ids": None}])
+def test_read_without_ids_marks_all_own_notifications(employee, supervisor, notifications, body):
+    assert post_read(employee, body).status_code == 204
 
     assert (get_unread_count(employee), get_unread_count(supervisor)) == (0, 1)
 

@@ -43,6 +43,12 @@ class SubmissionSerializer(SubjectSerializer):
     id = ClientIdField(required=False, help_text="Repeating it returns the stored request.")
     reason = serializers.CharField(max_length=MAX_TEXT_LENGTH, allow_blank=True, default="")
 
+    def to_internal_value(self, data: Any) -> Any:
+        """Treat a null field as an omitted one."""
+        if isinstance(data, dict):
+            data = {name: value for name, value in data.items() if value is not None}
+        return super().to_internal_value(data)
+
 
 class LeavePeriodSerializer(SubjectSerializer):
     type = serializers.ChoiceField(LeaveType.choices)
