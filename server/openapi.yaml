@@ -2064,7 +2064,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/Pair'
           nullable: true
-          description: From the last 7 days.
       required:
       - assignments
       - companyId
@@ -2351,6 +2350,7 @@ components:
           items:
             type: string
             format: uuid
+          nullable: true
           description: All of the caller's notifications if omitted.
           maxItems: 1000
     MessageParams:
@@ -3394,7 +3394,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/Pair'
           nullable: true
-          description: From the last 7 days.
         isDirectReport:
           type: boolean
         today:

@@ -1,9 +1,12 @@
 import pytest
+from aiosmtpd.controller import Controller
 from asgiref.sync import sync_to_async
 from django.db import connections
 
+from crewmark.companies.models import SmtpSettings
 from tests.factories import CompanyFactory, ProjectFactory, SiteFactory, UserFactory
-from tests.notifications.support import EventSocket
+from tests.notifications.mailbox import Mailbox
+from tests.notifications.support import EventSocket, find_free_port
 from tests.support import MONDAY, build_local_time
 
 
@@ -69,3 +72,29 @@ async def open_socket(transactional_db):
     for event_socket in sockets:
         await event_socket.disconnect()
     await sync_to_async(connections.close_all)()
+
+
+@pytest.fixture
+def smtp_settings(company):
+    return SmtpSettings.objects.create(
+        company=company,
+        host="127.0.0.1",
+        port=find_free_port(),
+        security="none",
+        from_address="office@example.com",
+    )
+
+
+@pytest.fixture
+def mailbox(smtp_settings):
+    handler = Mailbox()
+    controller = Controller(
+        handler,
+        hostname=smtp_settings.host,
+        port=smtp_settings.port,
+        authenticator=handler.authenticate_client,
+        auth_require_tls=False,
+    )
+    controller.start()
+    yield handler
+    controller.stop()

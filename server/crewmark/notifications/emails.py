@@ -4,6 +4,7 @@ import logging
 import time
 from datetime import timedelta
 from smtplib import SMTPDataError, SMTPRecipientsRefused
+from threading import Event, Thread
 
 from django.core.mail import EmailMessage
 from django.core.mail.backends.smtp import EmailBackend
@@ -34,11 +35,41 @@ def send_due_emails(company: Company) -> None:
         due_notifications.update(email_due_at=None)
         return
     batch = due_notifications.select_related("user").order_by("email_due_at")[:MAX_EMAILS_PER_RUN]
-    backend = create_email_backend(smtp_settings)
+    backend = _create_email_backend(smtp_settings)
     try:
         _send_batch(list(batch), smtp_settings, backend)
     finally:
         backend.close()
+
+
+def send_test_email(smtp_settings: SmtpSettings, recipient: str) -> bool:
+    """Return whether the SMTP server accepted an email within SMTP_TIMEOUT_SECONDS.
+
+    An administrator can name any host and port on this server's network. So that they learn nothing
+    about what answers there, every failure takes the whole timeout, and only the log has its cause.
+    """
+    email = EmailMessage(
+        subject="Test email from Crewmark",
+        body="Your company's email settings work.",
+        from_email=smtp_settings.from_address,
+        to=[recipient],
+    )
+    backend = _create_email_backend(smtp_settings)
+    sent_event = Event()
+
+    def send_email() -> None:
+        try:
+            with backend:
+                backend.send_messages([email])
+        except (OSError, ValueError) as error:
+            logger.warning(
+                "test email of company_id=%s failed: %r", smtp_settings.company_id, error
+            )
+        else:
+            sent_event.set()
+
+    Thread(target=send_email, daemon=True).start()
+    return sent_event.wait(SMTP_TIMEOUT_SECONDS)
 
 
 def _send_batch(
@@ -86,7 +117,7 @@ def _schedule_retry(notification: Notification, error: Exception) -> None:
     )
 
 
-def create_email_backend(smtp_settings: SmtpSettings) -> EmailBackend:
+def _create_email_backend(smtp_settings: SmtpSettings) -> EmailBackend:
     return EmailBackend(
         host=smtp_settings.host,
         port=smtp_settings.port,

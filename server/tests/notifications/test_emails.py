@@ -1,10 +1,7 @@
 import secrets
 from datetime import timedelta
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
-from aiosmtpd.smtp import AuthResult
 
 from crewmark.companies.models import SmtpSettings
 from crewmark.notifications import emails
@@ -12,52 +9,9 @@ from crewmark.notifications.emails import send_due_emails
 from crewmark.notifications.models import Notification
 from crewmark.notifications.services import notify_punch_rejected
 from tests.factories import UserFactory
+from tests.notifications.mailbox import REFUSED_ADDRESS
 from tests.notifications.support import build_punch_details, find_free_port, notify_decision
 from tests.support import MONDAY, run_concurrently
-
-REFUSED_ADDRESS = "unknown@example.com"
-
-
-class Mailbox:
-    def __init__(self):
-        self.messages = []
-        self.credentials = None
-
-    def authenticate_client(self, server, session, envelope, mechanism, credentials):
-        self.credentials = (credentials.login.decode(), credentials.password.decode())
-        return AuthResult(success=True)
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802 - aiosmtpd's hook name.
-        if REFUSED_ADDRESS in envelope.rcpt_tos:
-            return "550 No such mailbox"
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
-@pytest.fixture
-def smtp_settings(company):
-    return SmtpSettings.objects.create(
-        company=company,
-        host="127.0.0.1",
-        port=find_free_port(),
-        security="none",
-        from_address="office@example.com",
-    )
-
-
-@pytest.fixture
-def mailbox(smtp_settings):
-    handler = Mailbox()
-    controller = Controller(
-        handler,
-        hostname=smtp_settings.host,
-        port=smtp_settings.port,
-        authenticator=handler.authenticate_client,
-        auth_require_tls=False,
-    )
-    controller.start()
-    yield handler
-    controller.stop()
 
 
 @pytest.fixture

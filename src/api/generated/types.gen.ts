@@ -221,9 +221,6 @@ export type DirectReport = {
     policy: PunchPolicy;
     assignments: Array<Assignment>;
     faceEnrolledAt: string | null;
-    /**
-     * From the last 7 days.
-     */
     latestPair: Pair | null;
 };
 
@@ -336,7 +333,7 @@ export type MarkReadRequest = {
     /**
      * All of the caller's notifications if omitted.
      */
-    ids?: Array<string>;
+    ids?: Array<string> | null;
 };
 
 /**
@@ -715,9 +712,6 @@ export type TeamMember = {
     policy: PunchPolicy;
     assignments: Array<Assignment>;
     faceEnrolledAt: string | null;
-    /**
-     * From the last 7 days.
-     */
     latestPair: Pair | null;
     isDirectReport: boolean;
     today: Today;
@@ -822,9 +816,6 @@ export type DirectReportWritable = {
     policy: PunchPolicy;
     assignments: Array<Assignment>;
     faceEnrolledAt: string | null;
-    /**
-     * From the last 7 days.
-     */
     latestPair: PairWritable | null;
 };
 
@@ -967,9 +958,6 @@ export type TeamMemberWritable = {
     policy: PunchPolicy;
     assignments: Array<Assignment>;
     faceEnrolledAt: string | null;
-    /**
-     * From the last 7 days.
-     */
     latestPair: PairWritable | null;
     isDirectReport: boolean;
 };

@@ -157,7 +157,7 @@ export const zLeaveSubmissionRequest = z.object({
 });
 
 export const zMarkReadRequest = z.object({
-    ids: z.array(z.uuid()).max(1000).optional()
+    ids: z.array(z.uuid()).max(1000).nullish()
 });
 
 /**

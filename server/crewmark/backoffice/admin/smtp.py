@@ -1,8 +1,6 @@
-from smtplib import SMTPAuthenticationError
 from typing import Any
 
 from django.contrib import admin, messages
-from django.core.mail import send_mail
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from unfold.decorators import action
@@ -12,7 +10,7 @@ from crewmark.backoffice.admin_site import admin_site
 from crewmark.backoffice.forms.company import SmtpSettingsForm
 from crewmark.backoffice.session import get_administrator
 from crewmark.companies.models import SmtpSettings
-from crewmark.notifications.emails import create_email_backend
+from crewmark.notifications import emails
 
 
 @admin.register(SmtpSettings, site=admin_site)
@@ -39,20 +37,11 @@ class SmtpSettingsAdmin(CompanyAdmin):
     @action(description="Save and send a test email")
     def send_test_email(self, request: HttpRequest, smtp_settings: SmtpSettings) -> None:
         recipient = get_administrator(request).email or smtp_settings.from_address
-        try:
-            send_mail(
-                "Test email from Crewmark",
-                "Your company's email settings work.",
-                smtp_settings.from_address,
-                [recipient],
-                connection=create_email_backend(smtp_settings),
-            )
-        except SMTPAuthenticationError:
-            messages.error(request, "The mail server refused the username and password.")
-        # The reply is not shown, since the host could be any service on this server's network.
-        except (OSError, ValueError):
-            messages.error(
-                request, "The test email was not sent. Check the server, port, security and sender."
-            )
-        else:
+        if emails.send_test_email(smtp_settings, recipient):
             messages.success(request, f"A test email was sent to {recipient}.")
+        else:
+            messages.error(
+                request,
+                "The test email was not sent. "
+                "Check the server, port, security, username, password and sender.",
+            )
