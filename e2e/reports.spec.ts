@@ -8,7 +8,7 @@ import { chooseFilter, openReports } from './support/reports';
 import { approveRequest } from './support/requests';
 
 function getRows(page: Page): Locator {
-  return page.getByRole('button').filter({ hasText: /·.*\dh \d\dm/ });
+  return page.getByRole('button').filter({ hasText: /\d · .*(—|\dm)/ });
 }
 
 async function exportFile(page: Page, layout: string): Promise<string> {

@@ -12,7 +12,7 @@ export const UNREQUESTED_PERMISSIONS: PermissionStatuses = {
 };
 
 export async function openSettings(page: Page, t: TFunction): Promise<void> {
-  await page.getByRole('button', { name: t('home.openSettings') }).click();
+  await page.getByRole('button', { name: t('settings.title') }).click();
 }
 
 /** Leaves the phone offline on Home, with one pending GPS punch. */
