@@ -1,4 +1,8 @@
-import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
+import {
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
 
 import { createFakeStorage } from '../../dev/stand-ins/fakeStorage';
 import { createKeystore } from './keystore';
@@ -20,7 +24,9 @@ jest.mock('react-native-keychain', () => ({
       return { service, storage };
     },
   ),
-  resetGenericPassword: async ({ service }) => mockItems.delete(service),
+  resetGenericPassword: jest.fn(async ({ service }) =>
+    mockItems.delete(service),
+  ),
 }));
 
 const SESSION = { token: 'access', refreshToken: 'refresh', userId: 'user-1' };
@@ -78,4 +84,14 @@ it('does not mistake a read failure for a missing session', async () => {
   getGenericPassword.mockRejectedValueOnce(new Error('Keystore is locked'));
 
   await expect(keystore.getSession()).rejects.toThrow('Keystore is locked');
+});
+
+it('stays signed out when the keystore fails to delete the session', async () => {
+  const keystore = createInstallation();
+  await keystore.saveSession(SESSION);
+  resetGenericPassword.mockRejectedValueOnce(new Error('Keystore is locked'));
+
+  await expect(keystore.clearSession()).rejects.toThrow('Keystore is locked');
+
+  expect(await keystore.getSession()).toBeNull();
 });

@@ -30,16 +30,12 @@ function parseSession(json: string): StoredSession | null {
   }
 }
 
-async function clearSession(): Promise<void> {
-  await resetGenericPassword({ service: SERVICE });
-}
-
 /** iOS keeps keychain items after an uninstall. `installationStorage` does not, which identifies a leftover session. */
 export function createKeystore(installationStorage: KeyValueStorage): Keystore {
   return {
     async getSession() {
       if ((await installationStorage.getItem(INSTALL_MARKER_KEY)) === null) {
-        await clearSession();
+        await resetGenericPassword({ service: SERVICE });
         return null;
       }
       const credentials = await getGenericPassword({ service: SERVICE });
@@ -60,6 +56,12 @@ export function createKeystore(installationStorage: KeyValueStorage): Keystore {
       }
       await installationStorage.setItem(INSTALL_MARKER_KEY, 'true');
     },
-    clearSession,
+    async clearSession() {
+      // Either deletion alone keeps the session from being restored.
+      await Promise.all([
+        installationStorage.removeItem(INSTALL_MARKER_KEY),
+        resetGenericPassword({ service: SERVICE }),
+      ]);
+    },
   };
 }

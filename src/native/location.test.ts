@@ -66,6 +66,17 @@ it("accepts consecutive positions when the phone's clock is wrong", async () => 
   expect(onFix).toHaveBeenCalledTimes(1);
 });
 
+it('ignores positions that were measured before the app was suspended', async () => {
+  const { onFix } = await startWatch();
+  emitPosition();
+  jest.advanceTimersByTime(HOUR_MS);
+
+  emitPosition({ ageMs: HOUR_MS - 1000 });
+  emitPosition({ ageMs: HOUR_MS - 2000 });
+
+  expect(onFix).toHaveBeenCalledTimes(1);
+});
+
 it('ignores a position that iOS marks invalid', async () => {
   const { onFix } = await startWatch();
 

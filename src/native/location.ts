@@ -23,23 +23,33 @@ const WATCH_OPTIONS = {
 type NativePosition = GeolocationResponse & { mocked?: boolean };
 
 /**
- * A watch can start with a cached position. Satellite time also differs from a wrongly set clock,
- * so a position that closely follows the previous one is fresh whatever the clock says.
+ * Returns a check for one watch's successive timestamps. A watch can start with a cached position,
+ * and deliver old ones when a suspended app resumes. Satellite time also differs from a wrongly set
+ * clock, so consecutive positions are fresh whatever the clock says, as long as their age is steady.
  */
-function isFresh(timestamp: number, previousTimestamp: number): boolean {
-  const intervalMs = timestamp - previousTimestamp;
-  return (
-    Math.abs(Date.now() - timestamp) <= MAX_FIX_AGE_MS ||
-    (intervalMs > 0 && intervalMs <= MAX_FIX_AGE_MS)
-  );
+function createFreshnessCheck(): (timestamp: number) => boolean {
+  let previousTimestamp = 0;
+  let minAgeMs = Infinity;
+
+  return timestamp => {
+    const ageMs = Date.now() - timestamp;
+    const intervalMs = timestamp - previousTimestamp;
+    const isConsecutive = intervalMs > 0 && intervalMs <= MAX_FIX_AGE_MS;
+    previousTimestamp = timestamp;
+    minAgeMs = Math.min(minAgeMs, ageMs);
+    return (
+      Math.abs(ageMs) <= MAX_FIX_AGE_MS ||
+      (isConsecutive && ageMs - minAgeMs <= MAX_FIX_AGE_MS)
+    );
+  };
 }
 
 const startNativeWatch: LocationService['watchLocation'] = (onFix, onError) => {
-  let previousTimestamp = 0;
+  const isFresh = createFreshnessCheck();
 
   function handlePosition({ coords, mocked, timestamp }: NativePosition): void {
     // iOS marks invalid coordinates with a negative accuracy.
-    if (coords.accuracy >= 0 && isFresh(timestamp, previousTimestamp)) {
+    if (coords.accuracy >= 0 && isFresh(timestamp)) {
       onFix({
         lat: coords.latitude,
         lng: coords.longitude,
@@ -48,7 +58,6 @@ const startNativeWatch: LocationService['watchLocation'] = (onFix, onError) => {
         timestamp: Date.now(),
       });
     }
-    previousTimestamp = timestamp;
   }
 
   const watchId = Geolocation.watchPosition(
