@@ -38,7 +38,7 @@ export function createAppServices(device: DeviceServices): AppServices {
     httpAdapter: device.httpAdapter,
   };
   const publicClient = createPublicApiClient(connection);
-  const tokenStore = createTokenStore(device.keystore, publicClient);
+  const tokenStore = createTokenStore(device, publicClient);
   const apiClient = createApiClient(connection, tokenStore);
   const store = createStore(device.storage, { apiClient });
   const readCache = createReadCache(device, store);

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../device/eventEmitter';
 import { api } from '../store/api';
 import { connectivityChanged } from '../store/connectivitySlice';
 import { selectPreferences } from '../store/preferencesSlice';
-import { selectUserId } from '../store/sessionSlice';
+import { selectSessionStatus, selectUserId } from '../store/sessionSlice';
 import { runStateEffect, watchState } from '../store/watchState';
 import type { AppServices } from './createAppServices';
 import { watchForeground } from './foreground';
@@ -13,10 +13,14 @@ import { watchReminders } from './reminders/watchReminders';
 
 /** Restores what the phone has stored, and runs the background work until the result is called. */
 export function startAppServices(services: AppServices): Unsubscribe {
-  void restoreStoredState(services);
+  // Android starts the same services again for each new activity.
+  if (selectSessionStatus(services.store.getState()) === 'restoring') {
+    void restoreStoredState(services);
+  }
   const stopFunctions = [
     services.readCache.watchReads(),
     services.punchQueue.cancelRetry,
+    watchForeground(() => void services.auth.retryRestore()),
     ...watchLanguage(services),
     watchAppearance(services),
     ...watchSyncTriggers(services),

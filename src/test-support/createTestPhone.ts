@@ -71,7 +71,12 @@ export async function createTestPhone({
     return services;
   }
 
-  return { apiAdapter, device, restoreServices };
+  /** Returns the form fields of each attempt to send a punch. */
+  function listSentFields(): unknown[] {
+    return apiAdapter.listRequests('POST /punches').map(({ body }) => body);
+  }
+
+  return { apiAdapter, device, listSentFields, restoreServices };
 }
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;

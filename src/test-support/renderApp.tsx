@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { App } from '../App';
 import {
@@ -29,4 +30,25 @@ export async function pressControl(
 ): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
+}
+
+/** Suspends the app for `durationMs`, in which no timer runs, and returns it to the foreground. */
+export async function suspendApp(durationMs: number): Promise<void> {
+  const { calls, results } = jest.mocked(AppState).addEventListener.mock;
+  const listeners = calls
+    .filter((_, index) => results[index]?.value.remove.mock.calls.length === 0)
+    .map(([, listener]) => listener);
+  act(() => listeners.forEach(listener => listener('background')));
+  jest.setSystemTime(Date.now() + durationMs);
+  act(() => listeners.forEach(listener => listener('active')));
+  await advanceTime();
+}
+
+export async function startPunch(
+  phone: TestPhone,
+  buttonName = 'Punch in',
+): Promise<void> {
+  await renderApp(phone);
+  await pressControl(buttonName);
+  await pressControl('Continue');
 }

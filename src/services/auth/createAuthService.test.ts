@@ -144,3 +144,14 @@ it('clears the keystore at sign-out while offline', async () => {
 
   expect(await device.keystore.getSession()).toBeNull();
 });
+
+it('signs in although the keystore cannot be written', async () => {
+  const context = await createSignedInServices();
+  jest
+    .spyOn(context.device.keystore, 'saveSession')
+    .mockRejectedValue(new Error('keystore failure'));
+
+  await signInAs(context, generateUuid());
+
+  expect(context.getStatus()).toBe('signed_in');
+});

@@ -25,6 +25,8 @@ export interface Credentials {
 /** A failed request rejects with an error for `toApiError`. */
 export interface AuthService {
   restoreSession: () => Promise<void>;
+  /** Restores the session if the keystore could not be read before, as on a locked iPhone. */
+  retryRestore: () => Promise<void>;
   fetchCompany: (companyCode: string) => Promise<Company>;
   signIn: (credentials: Credentials) => Promise<void>;
   /** Works offline. Queued punches stay on the phone until their account signs in again. */
@@ -51,6 +53,23 @@ export function createAuthService({
 }: AuthDependencies): AuthService {
   const { reportError } = device.crashReporter;
   let isChangingPassword = false;
+  let hasRestoreFailed = false;
+
+  async function restoreSession(): Promise<void> {
+    hasRestoreFailed = false;
+    const session = await tokenStore.loadSession().catch((error: unknown) => {
+      hasRestoreFailed = true;
+      reportError(error);
+    });
+    if (session) {
+      await readCache.restoreReads(session.userId).catch(reportError);
+      store.dispatch(
+        sessionChanged({ status: 'signed_in', userId: session.userId }),
+      );
+    } else {
+      store.dispatch(sessionChanged({ status: 'signed_out', userId: null }));
+    }
+  }
 
   async function endSession(status: 'signed_out' | 'expired'): Promise<void> {
     store.dispatch(sessionChanged({ status, userId: null }));
@@ -78,16 +97,11 @@ export function createAuthService({
 
   return {
     fetchCompany,
+    restoreSession,
 
-    async restoreSession() {
-      const session = await tokenStore.loadSession().catch(reportError);
-      if (session) {
-        await readCache.restoreReads(session.userId).catch(reportError);
-        store.dispatch(
-          sessionChanged({ status: 'signed_in', userId: session.userId }),
-        );
-      } else {
-        store.dispatch(sessionChanged({ status: 'signed_out', userId: null }));
+    async retryRestore() {
+      if (hasRestoreFailed) {
+        await restoreSession();
       }
     },
 
@@ -96,6 +110,7 @@ export function createAuthService({
       const body = { companyId: company.id, username, password };
       const { data } = await signIn({ client: publicClient, body });
       const { token, refreshToken, user } = data;
+      hasRestoreFailed = false;
       await tokenStore.saveSession({ token, refreshToken, userId: user.id });
       store.dispatch(preferencesChanged({ companyCode: company.code }));
       store.dispatch(

@@ -1,8 +1,9 @@
 import { toApiError } from '../../api/apiError';
 import type { ApiClient } from '../../api/createApiClient';
 import { refreshAccessToken } from '../../api/generated/sdk.gen';
+import type { DeviceServices } from '../../device/DeviceServices';
 import { createEventEmitter, type Subscribe } from '../../device/eventEmitter';
-import type { Keystore, StoredSession } from '../../device/storage';
+import type { StoredSession } from '../../device/storage';
 
 /** Holds the tokens, in the keystore and in memory. They never enter the Redux store. */
 export interface TokenStore {
@@ -23,7 +24,7 @@ export interface TokenStore {
 }
 
 export function createTokenStore(
-  keystore: Keystore,
+  { keystore, crashReporter }: DeviceServices,
   publicClient: ApiClient,
 ): TokenStore {
   const expiry = createEventEmitter<void>();
@@ -44,7 +45,8 @@ export function createTokenStore(
 
   async function saveSession(nextSession: StoredSession): Promise<void> {
     setSession(nextSession);
-    await keystore.saveSession(nextSession);
+    // If the keystore fails, the session still works until the app is closed.
+    await keystore.saveSession(nextSession).catch(crashReporter.reportError);
   }
 
   function onUnauthorized(token: string): void {
