@@ -13,7 +13,20 @@ export async function listStoredIds(
     .map(key => key.slice(keyPrefix.length));
 }
 
-/** Reads the JSON records under `keyPrefix` by id. A record that does not fit `schema` is null. */
+/** Resolves to null for a JSON record that is missing, fails to load or does not fit `schema`. */
+export async function readStoredRecord<StoredRecord>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<StoredRecord>,
+): Promise<StoredRecord | null> {
+  try {
+    return schema.parse(JSON.parse((await storage.getItem(key)) ?? ''));
+  } catch {
+    return null;
+  }
+}
+
+/** Reads every record under `keyPrefix`, by id. */
 export async function readStoredRecords<StoredRecord>(
   storage: KeyValueStorage,
   keyPrefix: string,
@@ -22,18 +35,7 @@ export async function readStoredRecords<StoredRecord>(
   const ids = await listStoredIds(storage, keyPrefix);
   const entries = ids.map(
     async id =>
-      [id, parseRecord(await storage.getItem(keyPrefix + id), schema)] as const,
+      [id, await readStoredRecord(storage, keyPrefix + id, schema)] as const,
   );
   return new Map(await Promise.all(entries));
-}
-
-function parseRecord<StoredRecord>(
-  text: string | null,
-  schema: z.ZodType<StoredRecord>,
-): StoredRecord | null {
-  try {
-    return schema.parse(JSON.parse(text ?? ''));
-  } catch {
-    return null;
-  }
 }

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { TabHeader } from '../../components/screen/TabHeader';
 import { listTimesheetDays } from '../../domain/dayDescription';
-import { getPeriod } from '../../domain/time';
+import { type DateRange, getPeriod } from '../../domain/time';
 import { useLocalDate } from '../../hooks/useClock';
 import { useListDaysQuery } from '../../store/endpoints/attendance';
 import { MonthTotals } from './MonthTotals';
@@ -17,7 +17,9 @@ import { MonthTotals } from './MonthTotals';
 export function TimesheetScreen(): ReactElement {
   const { t } = useTranslation();
   const localDate = useLocalDate();
-  const [month, setMonth] = useState(() => getPeriod(localDate, 'month'));
+  const [selectedMonth, setMonth] = useState<DateRange>();
+  // As a tab, the screen can stay mounted into the next month.
+  const month = selectedMonth ?? getPeriod(localDate, 'month');
   const query = useListDaysQuery(month);
   const days = query.currentData;
 

@@ -1,10 +1,14 @@
 import { v4 as generateUuid } from 'uuid';
 
 import { addDays } from '../../domain/time';
+import { api } from '../../store/api';
 import { attendanceApi } from '../../store/endpoints/attendance';
 import { profileApi } from '../../store/endpoints/profile';
 import { buildProfile, MONDAY } from '../../test-support/builders';
-import { createTestPhone } from '../../test-support/createTestPhone';
+import {
+  buildErrorResponse,
+  createTestPhone,
+} from '../../test-support/createTestPhone';
 
 // The store notifies its subscribers of a query's result on the next frame.
 const STORE_NOTIFICATION_DELAY_MS = 100;
@@ -15,14 +19,16 @@ async function createPhoneWithCachedProfile() {
   const phone = await createTestPhone();
   const services = await phone.restoreServices();
   services.readCache.watchReads();
-  await services.store.dispatch(getProfile.initiate());
+  await services.store.dispatch(
+    getProfile.initiate(undefined, { subscribe: false }),
+  );
   await jest.advanceTimersByTimeAsync(STORE_NOTIFICATION_DELAY_MS);
 
   async function restoreProfile() {
     const { store } = await phone.restoreServices();
     return getProfile.select()(store.getState()).data;
   }
-  return { ...services, restoreProfile };
+  return { ...phone, ...services, restoreProfile };
 }
 
 it('restores a read after a restart', async () => {
@@ -47,6 +53,26 @@ it('stores a read whose refetch begins at once and fails', async () => {
 
   expect(await phone.device.storage.getAllKeys()).toHaveLength(1);
 });
+
+it.each([
+  ['a network error', true, 'network_error'],
+  ['a 503', true, { status: 503 }],
+  ['a 404', false, buildErrorResponse(404, 'not_found')],
+])(
+  'after %s, falls back to the stored copy of an invalidated read: %s',
+  async (_, expected, response) => {
+    const { apiAdapter, store } = await createPhoneWithCachedProfile();
+    store.dispatch(api.util.invalidateTags(['Profile']));
+    apiAdapter.setResponse('GET /me', response);
+
+    await store.dispatch(getProfile.initiate());
+    await jest.advanceTimersByTimeAsync(STORE_NOTIFICATION_DELAY_MS);
+
+    const { data, isError } = getProfile.select()(store.getState());
+    expect(data !== undefined).toBe(expected);
+    expect(isError).toBe(true);
+  },
+);
 
 it("does not restore another account's reads", async () => {
   const { device, restoreProfile } = await createPhoneWithCachedProfile();

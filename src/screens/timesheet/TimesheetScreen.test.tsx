@@ -1,0 +1,18 @@
+import { screen } from '@testing-library/react-native';
+
+import { HOUR_MS } from '../../domain/time';
+import { createTestPhone } from '../../test-support/createTestPhone';
+import {
+  pressControl,
+  renderApp,
+  suspendApp,
+} from '../../test-support/renderApp';
+
+it('moves to the new month while the app stays open', async () => {
+  await renderApp(await createTestPhone());
+  await pressControl('Timesheet');
+
+  await suspendApp(31 * 24 * HOUR_MS);
+
+  expect(screen.getByText('April 2027')).toBeOnTheScreen();
+});
