@@ -32,6 +32,7 @@ export const queuedPunchSchema = z.object({
   distanceM: z.number().nullable(),
   workDate: z.string(),
   dayEndAt: z.string(),
+  isOutsideWindow: z.boolean(),
 
   delivery: z.discriminatedUnion('status', [
     z.object({ status: z.literal('pending') }),
@@ -53,14 +54,27 @@ export type QueuedPunch = z.infer<typeof queuedPunchSchema>;
 
 export type PunchDelivery = QueuedPunch['delivery'];
 
-/** Returns the punches that a read which began at `requestedAt` may not include. */
+/** Returns why the server refused `punch`, or will refuse it by the phone's own check. */
+export function getRefusalCode({
+  delivery,
+  isOutsideWindow,
+}: QueuedPunch): string | null {
+  if (delivery.status === 'rejected') {
+    return delivery.code;
+  }
+  return delivery.status === 'pending' && isOutsideWindow
+    ? 'outside_window'
+    : null;
+}
+
+/** Returns the counted punches that a read which began at `requestedAt` may not include. */
 export function listPunchesAfterRead(
   punches: readonly QueuedPunch[],
   requestedAt: number,
 ): QueuedPunch[] {
-  return punches.filter(
-    ({ delivery }) =>
-      delivery.status === 'pending' ||
-      (delivery.status === 'sent' && delivery.sentAt >= requestedAt),
+  return punches.filter(punch =>
+    punch.delivery.status === 'sent'
+      ? punch.delivery.sentAt >= requestedAt
+      : getRefusalCode(punch) === null,
   );
 }

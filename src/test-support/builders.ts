@@ -226,6 +226,7 @@ export function buildQueuedPunch(
     photoFileName: null,
     confirmMissedOut: false,
     dayEndAt: buildTimestamp('00:00', addDays(MONDAY, 1)),
+    isOutsideWindow: false,
     delivery: { status: 'pending' },
     ...overrides,
   };

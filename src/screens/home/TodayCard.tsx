@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { DaySummary } from '../../api/generated/types.gen';
 import { PUNCH_STATE_TONES } from '../../components/attendance/statusTones';
+import { TimezoneNote } from '../../components/attendance/TimezoneNote';
 import { StatRow } from '../../components/display/StatRow';
 import { StatusChip } from '../../components/display/StatusChip';
 import { Card } from '../../components/layout/Card';
 import type { LiveDay } from '../../domain/liveDay';
 import { listWindows, type Schedule } from '../../domain/schedule';
 import { useFormatter } from '../../hooks/useFormatter';
-import { TimezoneNote } from '../../components/attendance/TimezoneNote';
 import { HoursGauge } from './HoursGauge';
 import { TodayCaption } from './TodayCaption';
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { v4 as generateUuid } from 'uuid';
 
 import { getClockTime, MINUTE_MS } from '../../domain/time';
@@ -7,6 +7,8 @@ import {
   buildPair,
   buildProfile,
   buildTimestamp,
+  PROJECT,
+  SITE,
   TIMEZONE,
 } from '../../test-support/builders';
 import {
@@ -44,11 +46,7 @@ async function renderCrew(reports) {
   await renderApp(phone);
   await pressControl('Team');
   await pressControl('Punch crew');
-  return {
-    ...phone,
-    listSentFields: () =>
-      phone.apiAdapter.listRequests('POST /punches').map(({ body }) => body),
-  };
+  return phone;
 }
 
 async function selectAllAndContinue() {
@@ -202,4 +200,84 @@ it('sends a retake as a new punch for the failed member only', async () => {
     },
   ]);
   expect(screen.getByText('2 punches recorded')).toBeOnTheScreen();
+});
+
+it('retakes as a face punch for a member who was enrolled since the last read', async () => {
+  const { apiAdapter, listSentFields } = await renderCrew([
+    buildReport('Mina', { punchMethod: 'face' }),
+  ]);
+  apiAdapter.setResponse(
+    'POST /punches',
+    buildErrorResponse(422, 'method_not_allowed'),
+    acceptPunch,
+  );
+  await selectAllAndContinue();
+  await pressControl('Take photo');
+  await pressControl('Confirm 1 punch');
+
+  await pressControl('Retake · Mina');
+  await pressControl('Take photo');
+  await pressControl('Confirm 1 punch');
+
+  expect(listSentFields()).toMatchObject([
+    { method: 'selfie' },
+    { method: 'face' },
+  ]);
+});
+
+it('keeps the earlier captures when the camera fails in mid-crew', async () => {
+  const ana = buildReport('Ana');
+  const { device, listSentFields } = await renderCrew([
+    ana,
+    buildReport('Mina'),
+  ]);
+  await selectAllAndContinue();
+  await pressControl('Take photo');
+  device.camera.setError(new Error('camera in use'));
+  await pressControl('Take photo');
+
+  await pressControl('Not now');
+  await pressControl('Confirm 1 punch');
+
+  expect(listSentFields()).toMatchObject([{ userId: ana.id }]);
+});
+
+it('does not count a queued punch whose window closed before its capture', async () => {
+  const { policy } = buildProfile({
+    policy: {
+      graceMinutes: 0,
+      windows: [{ weekday: 1, start: '01:00', end: '09:00' }],
+    },
+  });
+  const { apiAdapter, device } = await renderCrew([
+    buildReport('Mina', {
+      policy,
+      hasDevice: false,
+      latestPair: buildPair('01:00'),
+    }),
+  ]);
+  apiAdapter.setResponse('POST /punches', 'network_error');
+  await selectAllAndContinue();
+  await advanceTime(MINUTE_MS);
+  act(() => device.location.emitUpdate());
+
+  await pressControl('Take photo');
+  await pressControl('Confirm 1 punch');
+
+  expect(screen.getByText('0 of 1 recorded')).toBeOnTheScreen();
+  expect(screen.getByText('Fix their missed punch outs')).toBeOnTheScreen();
+});
+
+it("keeps the selection when the supervisor's position moves nearer to another site", async () => {
+  const site = { ...SITE, id: generateUuid(), lat: SITE.lat + 0.001 };
+  const project = { ...PROJECT, id: generateUuid(), sites: [site] };
+  const { device } = await renderCrew([
+    buildReport('Ana'),
+    buildReport('Mina', { assignments: [{ ...ASSIGNMENT, project }] }),
+  ]);
+  await pressControl('Select all');
+
+  act(() => device.location.setFix({ lat: SITE.lat + 0.0006 }));
+
+  expect(screen.getByRole('checkbox', { name: /Ana/ })).toBeChecked();
 });

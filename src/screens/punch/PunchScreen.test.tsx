@@ -17,28 +17,19 @@ import {
   advanceTime,
   pressControl,
   renderApp,
+  startPunch,
 } from '../../test-support/renderApp';
 
 const OUTSIDE_POSITION = { lat: SITE.lat + 0.0045 };
 const OPEN_DAY = buildToday({ pairs: [buildPair('08:00')] });
 const SELFIE_PROFILE = buildProfile({ role: { punchMethod: 'selfie' } });
 
-async function startPunch(phone, buttonName = 'Punch in') {
-  await renderApp(phone);
-  await pressControl(buttonName);
-  await pressControl('Continue');
-}
-
-function listSentFields({ apiAdapter }) {
-  return apiAdapter.listRequests('POST /punches').map(({ body }) => body);
-}
-
 it('sends a GPS punch in two taps, with the device model and app version', async () => {
   const phone = await createTestPhone();
 
   await startPunch(phone);
 
-  expect(listSentFields(phone)).toMatchObject([
+  expect(phone.listSentFields()).toMatchObject([
     {
       type: 'in',
       siteId: SITE.id,
@@ -57,7 +48,7 @@ it('says how far and which way to move when outside the fence', async () => {
   expect(
     screen.getByText(/Move about 400 m south to Riverside Tower/),
   ).toBeOnTheScreen();
-  expect(listSentFields(phone)).toEqual([]);
+  expect(phone.listSentFields()).toEqual([]);
 });
 
 it('waits for an accurate fix and then punches by itself', async () => {
@@ -68,7 +59,7 @@ it('waits for an accurate fix and then punches by itself', async () => {
   act(() => phone.device.location.setFix({ accuracyM: 20 }));
   await advanceTime();
 
-  expect(listSentFields(phone)).toMatchObject([{ accuracyM: '20' }]);
+  expect(phone.listSentFields()).toMatchObject([{ accuracyM: '20' }]);
 });
 
 it('punches anywhere when the policy has no geofence', async () => {
@@ -79,7 +70,7 @@ it('punches anywhere when the policy has no geofence', async () => {
 
   await startPunch(phone);
 
-  expect(listSentFields(phone)).toMatchObject([{ lat: '0', lng: '0' }]);
+  expect(phone.listSentFields()).toMatchObject([{ lat: '0', lng: '0' }]);
 });
 
 it('links to the settings when location is blocked', async () => {
@@ -157,7 +148,7 @@ it('checks the location again when the user left the site before the photo', asy
   await pressControl('Take photo');
 
   expect(screen.getByText('You are outside the site')).toBeOnTheScreen();
-  expect(listSentFields(phone)).toEqual([]);
+  expect(phone.listSentFields()).toEqual([]);
 });
 
 it('sends an out after the window as gps, without asking for a photo', async () => {
@@ -169,7 +160,9 @@ it('sends an out after the window as gps, without asking for a photo', async () 
 
   await startPunch(phone, 'Punch out');
 
-  expect(listSentFields(phone)).toMatchObject([{ type: 'out', method: 'gps' }]);
+  expect(phone.listSentFields()).toMatchObject([
+    { type: 'out', method: 'gps' },
+  ]);
 });
 
 it('does not show a queued out after the window as counted', async () => {
@@ -179,6 +172,16 @@ it('does not show a queued out after the window as counted', async () => {
   await startPunch(phone, 'Punch out');
 
   expect(screen.getByText('Outside punch window')).toBeOnTheScreen();
+});
+
+it('keeps the user checked in on Home after a queued out that will be refused', async () => {
+  const phone = await createTestPhone({ today: OPEN_DAY, clockTime: '19:00' });
+  phone.apiAdapter.setResponse('POST /punches', 'network_error');
+  await startPunch(phone, 'Punch out');
+
+  await pressControl('Done');
+
+  expect(screen.getByText('Checked in')).toBeOnTheScreen();
 });
 
 it.each([
@@ -201,7 +204,7 @@ it.each([
 
     await pressControl('Yes, punch in now');
 
-    expect(listSentFields(phone)).toMatchObject([
+    expect(phone.listSentFields()).toMatchObject([
       { confirmMissedOut: expectedValue },
     ]);
   },
@@ -255,7 +258,7 @@ it('saves the punch with its original time when a failed write is retried', asyn
 
   await pressControl('Try again');
 
-  expect(listSentFields(phone)[0].at).toContain(
+  expect(phone.listSentFields()[0].at).toContain(
     buildTimestamp('08:00').slice(0, 16),
   );
 });

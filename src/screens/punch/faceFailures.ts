@@ -1,15 +1,12 @@
 import type { Punch } from '../../api/generated/types.gen';
-import type { QueuedPunch } from '../../domain/queuedPunch';
+import { getRefusalCode, type QueuedPunch } from '../../domain/queuedPunch';
 import { MINUTE_MS } from '../../domain/time';
 
 const FALLBACK_FAILURE_COUNT = 3;
 const FALLBACK_FAILURE_PERIOD_MS = 15 * MINUTE_MS;
 
 export function isFaceFailure(punch: Punch | QueuedPunch): boolean {
-  const code =
-    'delivery' in punch
-      ? punch.delivery.status === 'rejected' && punch.delivery.code
-      : punch.reason;
+  const code = 'delivery' in punch ? getRefusalCode(punch) : punch.reason;
   return code === 'face_mismatch' || code === 'face_not_detected';
 }
 

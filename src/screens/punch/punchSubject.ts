@@ -104,6 +104,7 @@ export function buildQueuedPunch(
     distanceM: hasGeofence(site) ? computeDistanceM(fix, site) : null,
     workDate,
     dayEndAt: toTimestamp(computeDayEnd(subject.schedule, workDate, now)),
+    isOutsideWindow: !isInsideWindow(subject, now),
     delivery: { status: 'pending' },
   };
 }

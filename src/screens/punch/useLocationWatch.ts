@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useDeviceServices } from '../../device/DeviceServicesContext';
 import type { LocationFix } from '../../device/location';
 import { type Permission, usePermission } from '../../hooks/usePermission';
+import { watchForeground } from '../../services/foreground';
 
 /** Without a new fix for this long, the location counts as unavailable. */
 const FIX_TIMEOUT_MS = 30_000;
@@ -30,7 +31,24 @@ export function useLocationWatch(): LocationWatch {
     LocationFix | 'searching' | 'unavailable'
   >('searching');
   const [restartCount, setRestartCount] = useState(0);
-  const recentFixes = useRef<{ fix: LocationFix; receivedAt: number }[]>([]);
+  const recentFixes = useRef<LocationFix[]>([]);
+  const isUnavailable = reading === 'unavailable';
+
+  function restartWatch(): void {
+    setReading('searching');
+    setRestartCount(count => count + 1);
+  }
+
+  // On Android, a watch that began while location was switched off never resumes.
+  const handleForeground = useEffectEvent((isForeground: boolean) => {
+    if (isForeground && isUnavailable) {
+      restartWatch();
+    }
+  });
+  useEffect(
+    () => watchForeground(isForeground => handleForeground(isForeground)),
+    [],
+  );
 
   useEffect(() => {
     if (!isAllowed) {
@@ -41,10 +59,7 @@ export function useLocationWatch(): LocationWatch {
     const unsubscribe = location.watchLocation(fix => {
       clearTimeout(timeoutId);
       timeoutId = setTimeout(markUnavailable, FIX_TIMEOUT_MS);
-      recentFixes.current = [
-        { fix, receivedAt: Date.now() },
-        ...recentFixes.current.filter(isFresh),
-      ];
+      recentFixes.current = [fix, ...recentFixes.current.filter(isFresh)];
       setReading(fix);
     }, markUnavailable);
     return () => {
@@ -56,14 +71,10 @@ export function useLocationWatch(): LocationWatch {
   return {
     permission,
     fix: typeof reading === 'string' ? null : reading,
-    isUnavailable: reading === 'unavailable',
+    isUnavailable,
     findFreshFix: isUsable =>
-      recentFixes.current.find(entry => isFresh(entry) && isUsable(entry.fix))
-        ?.fix,
-    restartWatch() {
-      setReading('searching');
-      setRestartCount(restartCount + 1);
-    },
+      recentFixes.current.filter(isFresh).find(isUsable),
+    restartWatch,
   };
 }
 
@@ -76,6 +87,6 @@ export function isLocationDenied(
     : status !== null && status !== 'granted';
 }
 
-function isFresh({ receivedAt }: { receivedAt: number }): boolean {
-  return Date.now() - receivedAt <= MAX_FIX_AGE_MS;
+function isFresh({ timestamp }: LocationFix): boolean {
+  return Date.now() - timestamp <= MAX_FIX_AGE_MS;
 }

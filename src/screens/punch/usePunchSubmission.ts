@@ -1,13 +1,10 @@
 import { useState } from 'react';
 
-import type { QueuedPunch } from '../../domain/queuedPunch';
+import { getRefusalCode, type QueuedPunch } from '../../domain/queuedPunch';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppSelector } from '../../store/hooks';
-import {
-  selectQueuedPunches,
-  selectRejectedPunches,
-} from '../../store/punchQueueSlice';
+import { selectQueuedPunches } from '../../store/punchQueueSlice';
 import { buildQueuedPunch, type PunchDraft } from './punchSubject';
 
 export interface PunchSubmission {
@@ -51,10 +48,10 @@ export function usePunchSubmission(): PunchSubmission {
     onSaved?.();
     const punchIds = punches.map(punch => punch.id);
     await punchQueue.waitForDelivery(punchIds);
-    const hasRejection = selectRejectedPunches(store.getState()).some(
-      ({ id }) => punchIds.includes(id),
+    const hasRefusal = selectQueuedPunches(store.getState()).some(
+      punch => punchIds.includes(punch.id) && getRefusalCode(punch) !== null,
     );
-    device.haptics.playFeedback(hasRejection ? 'error' : 'success');
+    device.haptics.playFeedback(hasRefusal ? 'error' : 'success');
     setStatus('done');
   }
 

@@ -22,12 +22,7 @@ async function createQueue(...responses) {
     'POST /punches',
     ...(responses.length > 0 ? responses : [acceptPunch]),
   );
-  return {
-    ...phone,
-    ...(await phone.restoreServices()),
-    listSentFields: () =>
-      phone.apiAdapter.listRequests('POST /punches').map(({ body }) => body),
-  };
+  return { ...phone, ...(await phone.restoreServices()) };
 }
 
 function listDeliveries({ store }) {
@@ -270,6 +265,31 @@ describe('storage', () => {
       queue.punchQueue.enqueuePunch(buildQueuedPunch()),
     ).rejects.toThrow('disk full');
     expect(listDeliveries(queue)).toEqual([]);
+  });
+
+  it('leaves a sent punch as it is when it is enqueued again', async () => {
+    const queue = await createQueue();
+    const punch = await enqueueSelfie(queue);
+    await queue.punchQueue.flushQueue();
+
+    await queue.punchQueue.enqueuePunch(punch);
+    await queue.punchQueue.flushQueue();
+
+    expect(listDeliveries(queue)).toMatchObject([{ status: 'sent' }]);
+  });
+
+  it('restores the other punches when one record fails to load', async () => {
+    const queue = await createQueue();
+    await enqueueSelfie(queue);
+    await enqueueSelfie(queue);
+    jest
+      .spyOn(queue.device.storage, 'getItem')
+      .mockRejectedValueOnce(new Error('read failed'));
+
+    const restartedServices = await queue.restoreServices();
+
+    expect(listDeliveries(restartedServices)).toHaveLength(1);
+    expect(await queue.device.photoStore.listPhotos()).toHaveLength(2);
   });
 
   it('deletes photos that no punch refers to at start', async () => {

@@ -3,7 +3,10 @@ import type { DeviceServices } from '../../device/DeviceServices';
 import type { QueuedPunch } from '../../domain/queuedPunch';
 import { api } from '../../store/api';
 import type { AppStore } from '../../store/createStore';
-import { selectPendingPunches } from '../../store/punchQueueSlice';
+import {
+  selectPendingPunches,
+  selectQueuedPunches,
+} from '../../store/punchQueueSlice';
 import { createQueueStorage } from './queueStorage';
 import { createRetryScheduler } from './retryScheduler';
 import { sendPunch } from './sendPunch';
@@ -16,7 +19,7 @@ const BLOCKING_SERVER_ERROR_COUNT = 3;
 /** Every punch is saved here and sent from here, online or not. */
 export interface PunchQueue {
   restoreQueue: () => Promise<void>;
-  /** Saves `punch` on the phone. Rejects if it could not be saved. */
+  /** Saves `punch` on the phone, unless it is there already. Rejects if it could not be saved. */
   enqueuePunch: (punch: QueuedPunch) => Promise<void>;
   /** Sends the signed-in account's pending punches, oldest first and one at a time. */
   flushQueue: () => Promise<void>;
@@ -61,6 +64,10 @@ export function createPunchQueue(
       return errorCount < BLOCKING_SERVER_ERROR_COUNT ? 'blocked' : 'skipped';
     }
     await queueStorage.savePunch({ ...punch, delivery: result });
+    if (result.status === 'rejected') {
+      // The phone's own checks passed, so its role, policy or assignments may be out of date.
+      store.dispatch(api.util.invalidateTags(['Profile']));
+    }
     return 'completed';
   }
 
@@ -89,7 +96,12 @@ export function createPunchQueue(
 
   return {
     restoreQueue: queueStorage.restorePunches,
-    enqueuePunch: queueStorage.savePunch,
+    async enqueuePunch(punch) {
+      const queuedPunches = selectQueuedPunches(store.getState());
+      if (!queuedPunches.some(({ id }) => id === punch.id)) {
+        await queueStorage.savePunch(punch);
+      }
+    },
     flushQueue: scheduler.runTask,
     async waitForDelivery(punchIds) {
       punchIds.forEach(id => awaitedIds.add(id));

@@ -47,19 +47,19 @@ export function createQueueStorage(
 
   return {
     async restorePunches() {
-      const records = [
-        ...(
-          await readStoredRecords(storage, KEY_PREFIX, queuedPunchSchema)
-        ).values(),
-      ];
-      const punches = records.filter(record => record !== null);
+      const records = await readStoredRecords(
+        storage,
+        KEY_PREFIX,
+        queuedPunchSchema,
+      );
+      const punches = [...records.values()].filter(record => record !== null);
+      const unreadableCount = records.size - punches.length;
       store.dispatch(punchesStored(punches));
       await Promise.all(punches.filter(isExpired).map(removePunch));
-      if (punches.length === records.length) {
+      if (unreadableCount === 0) {
         await deleteOrphanedPhotos(punches);
       } else {
         // An unreadable record and its photo stay on the phone, for a release that can read it.
-        const unreadableCount = records.length - punches.length;
         crashReporter.reportError(
           new Error(
             `Punch queue has unreadableCount=${unreadableCount} records`,

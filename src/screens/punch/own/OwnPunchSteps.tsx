@@ -47,12 +47,7 @@ export function OwnPunchSteps({
   const { policy } = useProfile();
   const { liveDay } = useToday();
   const submission = usePunchSubmission();
-  const flow = useOwnPunchFlow({
-    type: choice.type,
-    option,
-    location,
-    submission,
-  });
+  const flow = useOwnPunchFlow({ choice, option, location, submission });
   const { step } = flow;
   const header = (
     <OwnPunchHeader type={choice.type} stepNumber={STEP_NUMBERS[step.name]} />
@@ -69,11 +64,7 @@ export function OwnPunchSteps({
             header={header}
             choice={choice}
             fix={location.fix}
-            onContinue={() => {
-              // From here on, a change of the user's state must not turn an "in" into an "out".
-              choice.setType(choice.type);
-              flow.startAttempt();
-            }}
+            onContinue={flow.startAttempt}
           />
           {step.name === 'missed_out' && (
             <MissedOutSheet
@@ -100,10 +91,7 @@ export function OwnPunchSteps({
           site={option.site}
           location={location}
           isUsableFix={flow.isUsableFix}
-          onPass={fix => {
-            choice.setOption(option);
-            flow.handleLocationPass(fix);
-          }}
+          onPass={fix => flow.handleLocationPass(step, fix)}
           exitAction={{
             label: t('punch.location.chooseSite'),
             onPress: flow.showSiteStep,

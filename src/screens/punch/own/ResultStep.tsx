@@ -1,10 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { QueuedPunch } from '../../../domain/queuedPunch';
-import { findWorkDate } from '../../../domain/schedule';
-import { useToday } from '../../../hooks/useToday';
+import { getRefusalCode, type QueuedPunch } from '../../../domain/queuedPunch';
 import type { PunchSubmission } from '../usePunchSubmission';
-import { OutsideWindowStep } from './BlockedSteps';
 import { RecordedResult } from './RecordedResult';
 import { RefusedResult } from './RefusedResult';
 import type { OwnPunchFlow } from './useOwnPunchFlow';
@@ -24,33 +21,19 @@ export function ResultStep({
   submission,
   onRequestCorrection,
 }: ResultStepProps): ReactElement {
-  const { schedule } = useToday();
   const punch = submission.getCurrentPunch(submittedPunch);
-  const { delivery } = punch;
+  const refusalCode = getRefusalCode(punch);
   const { missedPair } = flow;
-  const requestCorrection = (): void => onRequestCorrection(punch.workDate);
 
-  if (delivery.status === 'rejected') {
+  if (refusalCode) {
     return (
       <RefusedResult
         header={header}
         punch={punch}
-        code={delivery.code}
+        code={refusalCode}
         flow={flow}
         submission={submission}
-        onRequestCorrection={requestCorrection}
-      />
-    );
-  }
-  // Offline, the user still has to learn now that the server will refuse this punch.
-  if (
-    delivery.status === 'pending' &&
-    findWorkDate(schedule, Date.parse(punch.at)) === null
-  ) {
-    return (
-      <OutsideWindowStep
-        header={header}
-        onRequestCorrection={requestCorrection}
+        onRequestCorrection={() => onRequestCorrection(punch.workDate)}
       />
     );
   }

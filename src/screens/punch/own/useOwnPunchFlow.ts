@@ -1,14 +1,11 @@
 import { useState } from 'react';
 
-import type {
-  Pair,
-  PunchMethod,
-  PunchType,
-} from '../../../api/generated/types.gen';
+import type { Pair, PunchMethod } from '../../../api/generated/types.gen';
 import type { LocationFix } from '../../../device/location';
 import { isPairOpen } from '../../../domain/liveDay';
 import type { QueuedPunch } from '../../../domain/queuedPunch';
 import { isInsideSite, type SiteOption } from '../../../domain/siteOptions';
+import { MINUTE_MS } from '../../../domain/time';
 import { useProfile } from '../../../hooks/useProfile';
 import { useToday } from '../../../hooks/useToday';
 import {
@@ -19,18 +16,27 @@ import {
 } from '../punchSubject';
 import type { LocationWatch } from '../useLocationWatch';
 import type { PunchSubmission } from '../usePunchSubmission';
+import type { PunchChoice } from './usePunchChoice';
+
+/** The location step punches by itself, so an attempt left open for longer starts again. */
+const ATTEMPT_TIMEOUT_MS = 15 * MINUTE_MS;
+
+interface PunchAttempt {
+  startedAt: number;
+  method: PunchMethod;
+}
 
 export type OwnPunchStep =
   | { name: 'site' }
   | { name: 'missed_out'; pair: Pair }
   | { name: 'outside_window' }
   | { name: 'not_enrolled' }
-  | { name: 'location' }
+  | ({ name: 'location' } & PunchAttempt)
   | { name: 'capture'; method: Exclude<PunchMethod, 'gps'> }
   | { name: 'result'; punch: QueuedPunch };
 
 interface FlowInputs {
-  type: PunchType;
+  choice: PunchChoice;
   option: SiteOption;
   location: LocationWatch;
   submission: PunchSubmission;
@@ -46,13 +52,13 @@ export interface OwnPunchFlow {
   startAttempt: () => void;
   startSelfieFallback: () => void;
   confirmMissedOut: (pair: Pair) => void;
-  handleLocationPass: (fix: LocationFix) => void;
+  handleLocationPass: (attempt: PunchAttempt, fix: LocationFix) => void;
   handleCapture: (method: PunchMethod, photoFileName: string) => void;
 }
 
 /** The steps of the signed-in user's own punch. Checks come first, so nobody poses in vain. */
 export function useOwnPunchFlow({
-  type,
+  choice,
   option,
   location,
   submission,
@@ -61,7 +67,7 @@ export function useOwnPunchFlow({
   const { schedule, liveDay } = useToday();
   const [step, setStep] = useState<OwnPunchStep>({ name: 'site' });
   const [missedPair, setMissedPair] = useState<Pair | null>(null);
-  const [isSelfieFallback, setIsSelfieFallback] = useState(false);
+  const { type } = choice;
   const subject: PunchSubject = {
     ...user,
     schedule,
@@ -73,9 +79,14 @@ export function useOwnPunchFlow({
     isInsideSite(fix, option.site) ||
     isEvidenceOnly(subject, type);
 
+  function showLocationStep(method = role.punchMethod): void {
+    setStep({ name: 'location', startedAt: Date.now(), method });
+  }
+
   function startAttempt(): void {
     const unclosedPair = getUnclosedPair(subject);
-    setIsSelfieFallback(false);
+    // From here on, a change of the user's state must not turn an "in" into an "out".
+    choice.setType(type);
     if (type === 'in' && !isInsideWindow(subject, Date.now())) {
       setStep({ name: 'outside_window' });
     } else if (
@@ -91,7 +102,7 @@ export function useOwnPunchFlow({
     ) {
       setStep({ name: 'missed_out', pair: unclosedPair });
     } else {
-      setStep({ name: 'location' });
+      showLocationStep();
     }
   }
 
@@ -123,22 +134,22 @@ export function useOwnPunchFlow({
     isUsableFix,
     startAttempt,
     showSiteStep: () => setStep({ name: 'site' }),
-    startSelfieFallback() {
-      setIsSelfieFallback(true);
-      setStep({ name: 'location' });
-    },
+    startSelfieFallback: () => showLocationStep('selfie'),
     confirmMissedOut(pair) {
       setMissedPair(pair);
-      setStep({ name: 'location' });
+      showLocationStep();
     },
-    handleLocationPass(fix) {
-      if (role.punchMethod === 'gps' || isEvidenceOnly(subject, type)) {
+    handleLocationPass({ startedAt, method }, fix) {
+      if (Date.now() - startedAt > ATTEMPT_TIMEOUT_MS) {
+        choice.setType(undefined);
+        setStep({ name: 'site' });
+        return;
+      }
+      choice.setOption(option);
+      if (method === 'gps' || isEvidenceOnly(subject, type)) {
         submitPunch(fix, 'gps', null);
       } else {
-        setStep({
-          name: 'capture',
-          method: isSelfieFallback ? 'selfie' : role.punchMethod,
-        });
+        setStep({ name: 'capture', method });
       }
     },
     handleCapture(method, photoFileName) {
@@ -147,7 +158,7 @@ export function useOwnPunchFlow({
         submitPunch(fix, method, photoFileName);
       } else {
         submission.discardPhoto(photoFileName);
-        setStep({ name: 'location' });
+        showLocationStep(method);
       }
     },
   };

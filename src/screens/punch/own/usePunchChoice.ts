@@ -20,7 +20,7 @@ export interface PunchChoice {
   options: SiteOption[];
   /** Undefined only when there are no options. */
   option: SiteOption | undefined;
-  setType: (type: PunchType) => void;
+  setType: (type: PunchType | undefined) => void;
   setOption: (option: SiteOption | undefined) => void;
 }
 
@@ -59,7 +59,11 @@ export function usePunchChoice(
   return {
     type,
     options,
-    option: selectedOption ?? getDefaultOption(),
+    // A refetch can change or withdraw the selection. An "out" can withdraw the last option, whose result stays open.
+    option:
+      options.find(({ key }) => key === selectedOption?.key) ??
+      getDefaultOption() ??
+      selectedOption,
     setType,
     setOption,
   };

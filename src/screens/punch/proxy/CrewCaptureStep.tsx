@@ -34,10 +34,13 @@ export function CrewCaptureStep({
       initialFacing="back"
       skipAction={{
         label: t('punch.proxy.skip'),
-        onPress: () => flow.skipEntries(other => other === entry),
+        onPress: () => flow.skipEntry(entry),
       }}
       onCapture={photoFileName => flow.handleCapture(entry, photoFileName)}
-      onClose={() => navigation.goBack()}
+      // A camera that fails in mid-crew must not cost the captures that are already made.
+      onClose={() =>
+        flow.hasPunches ? flow.skipRemainingEntries() : navigation.goBack()
+      }
     />
   );
 }

@@ -14,7 +14,9 @@ import { Banner } from '../../../components/feedback/Banner';
 import { HeroMessage } from '../../../components/feedback/HeroMessage';
 import { CardGroup } from '../../../components/layout/CardGroup';
 import { Screen } from '../../../components/screen/Screen';
+import { getRefusalCode } from '../../../domain/queuedPunch';
 import type { PunchSubmission } from '../usePunchSubmission';
+import { CrewRefusalRow } from './CrewRefusalRow';
 import { CrewResultRow } from './CrewResultRow';
 import type { ProxyPunchFlow } from './useProxyPunchFlow';
 
@@ -37,11 +39,10 @@ export function CrewResultStep({
       : [],
   );
   const punches = results.map(({ punch }) => punch);
-  // Only an "out" outside the window is sent without a photo, and the server will refuse it.
-  const hasLateOuts = punches.some(punch => punch.method === 'gps');
-  const recordedCount = punches.filter(
-    punch => punch.method !== 'gps' && punch.delivery.status !== 'rejected',
-  ).length;
+  const hasLateOuts = punches.some(
+    punch => punch.type === 'out' && getRefusalCode(punch) === 'outside_window',
+  );
+  const recordedCount = punches.filter(punch => !getRefusalCode(punch)).length;
   const isComplete = recordedCount === punches.length;
   const isPending = punches.some(punch => punch.delivery.status === 'pending');
 
@@ -89,15 +90,21 @@ export function CrewResultStep({
         />
       )}
       <CardGroup>
-        {results.map(({ entry, punch }) => (
-          <CrewResultRow
-            key={punch.id}
-            entry={entry}
-            punch={punch}
-            flow={flow}
-            submission={submission}
-          />
-        ))}
+        {results.map(({ entry, punch }) => {
+          const code = getRefusalCode(punch);
+          return code ? (
+            <CrewRefusalRow
+              key={punch.id}
+              entry={entry}
+              punch={punch}
+              code={code}
+              flow={flow}
+              submission={submission}
+            />
+          ) : (
+            <CrewResultRow key={punch.id} punch={punch} />
+          );
+        })}
       </CardGroup>
     </Screen>
   );

@@ -83,18 +83,12 @@ export function ProxyPunchSteps({
         location={location}
         isUsableFix={flow.isUsableFix}
         onPass={flow.handleLocationPass}
-        exitAction={
-          // Losing the fix in mid-crew must not cost the captures that are already made.
-          flow.entries.some(entry => entry.punch)
-            ? {
-                label: t('punch.proxy.skipRest'),
-                onPress: () => flow.skipEntries(entry => !entry.punch),
-              }
-            : {
-                label: t('punch.location.chooseSite'),
-                onPress: () => flow.skipEntries(() => true),
-              }
-        }
+        exitAction={{
+          label: flow.hasPunches
+            ? t('punch.proxy.skipRest')
+            : t('punch.location.chooseSite'),
+          onPress: flow.skipRemainingEntries,
+        }}
       />
     );
   }

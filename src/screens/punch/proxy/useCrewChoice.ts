@@ -7,6 +7,7 @@ import {
   removeDuplicateOptions,
   type SiteOption,
 } from '../../../domain/siteOptions';
+import { toggleValue } from '../../../domain/toggleValue';
 import { useCurrentMinute } from '../../../hooks/useClock';
 import { isInsideWindow } from '../punchSubject';
 import {
@@ -91,6 +92,14 @@ export function useCrewChoice(
     selectedIds.includes(member.id),
   );
 
+  function selectMembers(memberIds: string[]): void {
+    // From here on, a new fix must not change the site and drop the members selected for it.
+    if (fix) {
+      setOption(option);
+    }
+    setSelectedIds(memberIds);
+  }
+
   return {
     type,
     options,
@@ -99,17 +108,12 @@ export function useCrewChoice(
     targets,
     setType,
     setOption,
-    toggleMember: memberId =>
-      setSelectedIds(ids =>
-        ids.includes(memberId)
-          ? ids.filter(id => id !== memberId)
-          : [...ids, memberId],
-      ),
+    toggleMember: memberId => selectMembers(toggleValue(selectedIds, memberId)),
     toggleAll() {
       const dueTargets = eligibleTargets.filter(({ member }) =>
         isNextPunchType(member, type, now),
       );
-      setSelectedIds(
+      selectMembers(
         targets.length > 0 ? [] : dueTargets.map(({ member }) => member.id),
       );
     },

@@ -24,10 +24,13 @@ export interface CrewEntry extends PunchTarget {
 export interface ProxyPunchFlow {
   step: ProxyPunchStep;
   entries: CrewEntry[];
+  hasPunches: boolean;
   isUsableFix: (fix: LocationFix) => boolean;
   startPunches: (targets: PunchTarget[]) => void;
-  /** Leaves members out, such as one who has walked away. */
-  skipEntries: (isSkipped: (entry: CrewEntry) => boolean) => void;
+  /** Leaves a member out, such as one who has walked away. */
+  skipEntry: (entry: CrewEntry) => void;
+  /** Goes on with the punches made so far, or with none, back to the members. */
+  skipRemainingEntries: () => void;
   handleLocationPass: (fix: LocationFix) => void;
   handleCapture: (entry: CrewEntry, photoFileName: string) => void;
   retakePhoto: (entry: CrewEntry, method?: CrewEntry['method']) => void;
@@ -88,6 +91,7 @@ export function useProxyPunchFlow(
   return {
     step,
     entries,
+    hasPunches: entries.some(entry => entry.punch),
     isUsableFix,
     startPunches(targets) {
       setEntries(
@@ -100,8 +104,9 @@ export function useProxyPunchFlow(
       );
       setStep('location');
     },
-    skipEntries: isSkipped =>
-      advanceFlow(entries.filter(entry => !isSkipped(entry))),
+    skipEntry: entry => advanceFlow(entries.filter(other => other !== entry)),
+    skipRemainingEntries: () =>
+      advanceFlow(entries.filter(entry => entry.punch)),
     handleLocationPass: fix =>
       advanceFlow(
         entries.map(entry =>
