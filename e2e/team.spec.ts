@@ -74,5 +74,5 @@ test('a proxy punch appears with its photo and in the audit trail', async ({
   await expect(page.getByRole('img', { name: 'Punch photo' })).toBeVisible();
   await page.getByRole('button', { name: 'Audit trail' }).click();
 
-  await expect(page.getByText('Daniel Okafor punched them in')).toBeVisible();
+  await expect(page.getByText('Punched in by Daniel Okafor')).toBeVisible();
 });

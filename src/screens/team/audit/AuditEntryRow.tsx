@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AuditEntry } from '../../../api/generated/types.gen';
-import { IconCircle } from '../../../components/display/IconCircle';
 import { ListRow } from '../../../components/layout/ListRow';
+import { truncateToMinute } from '../../../domain/time';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { describeAuditEntry } from './auditDescription';
 
@@ -24,15 +24,19 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const { entityType, title, detail, comment } = describeAuditEntry(
+  const { entityType, title, detail, punchedAt, comment } = describeAuditEntry(
     entry,
     t,
     formatter,
   );
+  const isRecordedAtPunchTime =
+    punchedAt !== undefined &&
+    truncateToMinute(punchedAt) === truncateToMinute(entry.at);
   const subtitleLines = [
     detail,
     comment && t('requests.quote', { text: comment }),
-    t('team.audit.recordedAt', { time: formatter.formatDateTime(entry.at) }),
+    !isRecordedAtPunchTime &&
+      t('team.audit.recordedAt', { time: formatter.formatDateTime(entry.at) }),
   ];
   const pressHandlers = {
     punch: () =>
@@ -45,7 +49,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
 
   return (
     <ListRow
-      leading={<IconCircle icon={ENTITY_ICONS[entityType]} />}
+      icon={ENTITY_ICONS[entityType]}
       title={title}
       subtitle={subtitleLines.filter(Boolean).join('\n')}
       onPress={pressHandlers[entityType]}

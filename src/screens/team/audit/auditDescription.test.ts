@@ -16,14 +16,14 @@ it.each([
   [
     'proxy_punch',
     { ...PUNCH, outcome: 'flagged', reason: 'delayed_sync' },
-    { title: 'Daniel punched them in', detail: 'In · Mon 1 Mar, 08:00 · Yard' },
+    { title: 'Punched in by Daniel', detail: 'Mon 1 Mar, 08:00 · Yard' },
   ],
   [
     'proxy_punch',
     { ...PUNCH, outcome: 'rejected', reason: 'face_mismatch' },
     {
-      title: 'Daniel tried to punch them in',
-      detail: 'In · Mon 1 Mar, 08:00 · Face not recognised',
+      title: 'Punch in by Daniel was refused',
+      detail: 'Mon 1 Mar, 08:00 · Face not recognised',
     },
   ],
   [

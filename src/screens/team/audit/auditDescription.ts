@@ -52,6 +52,8 @@ export interface AuditDescription {
   entityType: 'punch' | 'request' | 'enrolment' | 'other';
   title: string;
   detail?: string;
+  /** The time of the punch, which `detail` shows. */
+  punchedAt?: string;
   comment?: string | null;
 }
 
@@ -111,12 +113,13 @@ function describePunchEvent(
   const proxyKey = isRejected ? 'refusedProxyPunch' : 'proxyPunch';
   return {
     entityType: 'punch',
+    punchedAt: event.at,
     title:
       event.action === 'proxy_punch'
         ? t(`team.audit.${proxyKey}.${event.type}`, { actor })
         : t(`team.audit.${reviewKey}`, { actor }),
     detail: joinDetails(
-      t(`punch.type.${event.type}`),
+      event.action === 'punch_reviewed' && t(`punch.type.${event.type}`),
       formatDateTime(event.at),
       isRejected && event.reason
         ? getRefusalTitle(event.reason, t)

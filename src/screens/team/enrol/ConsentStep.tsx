@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type {
   FaceCapturesRequest,
@@ -54,16 +55,7 @@ export function ConsentStep({
   }
 
   return (
-    <Screen
-      header={<EnrolFaceHeader step="consent" />}
-      footer={
-        <Button
-          label={t('faces.consent.start')}
-          isDisabled={!hasAgreed}
-          onPress={recordConsent}
-        />
-      }
-    >
+    <Screen header={<EnrolFaceHeader step="consent" />}>
       <EnrolmentWarnings member={member} />
       <HeroMessage
         icon={ScanFace}
@@ -92,6 +84,15 @@ export function ConsentStep({
         isSelected={hasAgreed}
         onPress={() => setHasAgreed(!hasAgreed)}
       />
+      {/* Not a fixed footer, which on a small phone would hide the checkbox that enables it. */}
+      <Button
+        label={t('faces.consent.start')}
+        isDisabled={!hasAgreed}
+        onPress={recordConsent}
+        style={styles.startButton}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ startButton: { marginTop: 'auto' } });
