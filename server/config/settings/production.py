@@ -16,6 +16,8 @@ DATABASES = {
         "CONN_HEALTH_CHECKS": True,
     }
 }
+# Just-in-time compilation takes longer than any query that it would speed up.
+DATABASES["default"].setdefault("OPTIONS", {}).setdefault("options", "-c jit=off")
 REDIS_URL = environment.read_url("REDIS_URL", "redis://", "rediss://")
 CHANNEL_LAYERS = build_channel_layers(REDIS_URL)
 

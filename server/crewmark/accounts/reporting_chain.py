@@ -10,13 +10,14 @@ from crewmark.accounts.models import User
 from crewmark.common.errors import NotFoundError
 
 # The ORM has no recursive queries. UNION drops repeated rows, so even a cycle would terminate.
+# A row is a whole level: with one per member, PostgreSQL expects a huge team and scans all users.
 TEAM_IDS_SQL = """
-    WITH RECURSIVE team AS (
-        SELECT id FROM accounts_user WHERE supervisor_id = %s
+    WITH RECURSIVE levels (ids) AS (
+        SELECT ARRAY(SELECT id FROM accounts_user WHERE supervisor_id = %s)
         UNION
-        SELECT member.id FROM accounts_user member JOIN team ON member.supervisor_id = team.id
+        SELECT ARRAY(SELECT id FROM accounts_user WHERE supervisor_id = ANY(ids)) FROM levels
     )
-    SELECT id FROM team
+    SELECT unnest(ids) FROM levels
 """
 
 SUPERVISOR_IDS_SQL = """

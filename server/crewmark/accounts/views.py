@@ -14,7 +14,7 @@ from crewmark.accounts.serializers import (
     SignInResultSerializer,
 )
 from crewmark.accounts.tokens import issue_tokens, refresh_access_token, revoke_refresh_token
-from crewmark.common.views import PublicView, validate_body
+from crewmark.common.views import PublicView, serialize_item, validate_body
 from crewmark.companies.selectors import get_company_by_code
 from crewmark.companies.serializers import CompanySerializer
 
@@ -25,7 +25,7 @@ class ResolveCompanyView(PublicView):
     )
     def post(self, request: Request) -> Response:
         company = get_company_by_code(**validate_body(request, CompanyCodeSerializer))
-        return Response(CompanySerializer(company).data)
+        return Response(serialize_item(company, CompanySerializer))
 
 
 class SignInView(PublicView):
@@ -34,7 +34,8 @@ class SignInView(PublicView):
     )
     def post(self, request: Request) -> Response:
         user = verify_credentials(**validate_body(request, CredentialsSerializer))
-        return Response(SignInResultSerializer({**asdict(issue_tokens(user)), "user": user}).data)
+        result = {**asdict(issue_tokens(user)), "user": user}
+        return Response(serialize_item(result, SignInResultSerializer))
 
 
 class RefreshView(PublicView):

@@ -22,7 +22,7 @@ from crewmark.attendance.serializers.punches import (
     PunchSubmissionSerializer,
 )
 from crewmark.attendance.services.punches import PunchSubmission, record_punch
-from crewmark.common.views import validate_body, validate_query
+from crewmark.common.views import serialize_item, validate_body, validate_query
 
 
 @extend_schema_view(
@@ -46,9 +46,11 @@ class PunchListView(ListAPIView[Punch]):
         submission = PunchSubmission(**validate_body(request, PunchSubmissionSerializer))
         punch, is_new = record_punch(actor=get_caller(request), submission=submission)
         if punch.refusal_detail:
-            return Response(PunchRefusalSerializer(punch).data, HTTPStatus.UNPROCESSABLE_ENTITY)
+            return Response(
+                serialize_item(punch, PunchRefusalSerializer), HTTPStatus.UNPROCESSABLE_ENTITY
+            )
         return Response(
-            PunchSerializer(punch).data, HTTPStatus.CREATED if is_new else HTTPStatus.OK
+            serialize_item(punch, PunchSerializer), HTTPStatus.CREATED if is_new else HTTPStatus.OK
         )
 
 
@@ -56,7 +58,7 @@ class PunchView(APIView):
     @extend_schema(operation_id="getPunch", responses=PunchSerializer)
     def get(self, request: Request, punch_id: UUID) -> Response:
         punch = get_visible_punch(viewer=get_caller(request), punch_id=punch_id)
-        return Response(PunchSerializer(punch).data)
+        return Response(serialize_item(punch, PunchSerializer))
 
 
 class PunchPhotoView(APIView):

@@ -9,7 +9,7 @@ from django.utils.http import content_disposition_header
 
 # Without it, Excel decodes the file in the system's legacy code page.
 BYTE_ORDER_MARK = "\ufeff"
-FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+FORMULA_PREFIXES = {"=", "+", "-", "@", "\t", "\r"}
 CHUNK_LENGTH = 64 * 1024
 
 
@@ -20,7 +20,7 @@ def stream_csv(header: Iterable[str], rows: Iterable[Iterable[object]]) -> Itera
     buffer.write(BYTE_ORDER_MARK)
     writer.writerow(header)
     for row in rows:
-        writer.writerow(map(_escape_formula, row))
+        writer.writerow(_escape_formulas(row))
         if buffer.tell() >= CHUNK_LENGTH:
             yield buffer.getvalue()
             buffer.seek(0)
@@ -36,8 +36,9 @@ def build_csv_response(file_name: str, chunks: Iterable[str]) -> StreamingHttpRe
     )
 
 
-def _escape_formula(cell: object) -> object:
+def _escape_formulas(row: Iterable[object]) -> list[object]:
     """Prefix an apostrophe to text that a spreadsheet would evaluate."""
-    if isinstance(cell, str) and cell.startswith(FORMULA_PREFIXES):
-        return f"'{cell}"
-    return cell
+    return [
+        f"'{cell}" if isinstance(cell, str) and cell[:1] in FORMULA_PREFIXES else cell
+        for cell in row
+    ]

@@ -78,7 +78,8 @@ def _remove_metadata(source: Image.Image) -> Image.Image:
     image.info.clear()
     # `exif_transpose` rewrites every tag that it finds, and raises on a malformed one.
     image.getexif()[ExifTags.Base.Orientation] = _read_orientation(source)
-    return ImageOps.exif_transpose(image)
+    ImageOps.exif_transpose(image, in_place=True)
+    return image
 
 
 def _read_orientation(image: Image.Image) -> object:

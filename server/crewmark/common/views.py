@@ -1,4 +1,5 @@
 from collections.abc import Iterable
+from functools import cache
 from typing import Any, TypeVar
 
 from djangorestframework_camel_case.util import underscoreize
@@ -23,12 +24,22 @@ def validate_query(request: Request, serializer_class: type[Serializer[Any]]) ->
     return _validate_data(underscoreize(request.query_params), serializer_class)
 
 
+def serialize_item(item: Item, serializer_class: type[Serializer[Item]]) -> dict[str, Any]:
+    return _get_serializer(serializer_class).to_representation(item)
+
+
 def serialize_list(items: Iterable[Item], serializer_class: type[Serializer[Item]]) -> list[Any]:
-    serializer = serializer_class()
-    return [serializer.to_representation(item) for item in items]
+    return [serialize_item(item, serializer_class) for item in items]
 
 
 def _validate_data(data: Any, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
-    serializer = serializer_class(data=data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(_get_serializer(serializer_class).run_validation(data))
+
+
+@cache
+def _get_serializer(serializer_class: type[Serializer[Any]]) -> Serializer[Any]:
+    """Return an instance that all requests share, so a serializer must keep no state.
+
+    A new instance copies all of its fields, which takes several times as long as using them.
+    """
+    return serializer_class()

@@ -2,6 +2,8 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
+from django.core.exceptions import ObjectDoesNotExist
+
 from crewmark.common.errors import NotFoundError, UnknownCompanyCodeError
 from crewmark.companies.models import Company, Holiday, Project, Site
 
@@ -37,11 +39,12 @@ def get_site(*, company: Company, site_id: UUID) -> Site:
 def get_project_site(*, company: Company, project_id: UUID, site_id: UUID) -> ProjectSite:
     """Return both records, in one query when the site belongs to the project."""
     links = Project.sites.through.objects.select_related("project", "site")
-    link = links.filter(project__company=company, project_id=project_id, site_id=site_id).first()
-    if link:
-        return ProjectSite(link.project, link.site, is_linked=True)
-    project = get_project(company=company, project_id=project_id)
-    return ProjectSite(project, get_site(company=company, site_id=site_id), is_linked=False)
+    try:
+        link = links.get(project__company=company, project_id=project_id, site_id=site_id)
+    except ObjectDoesNotExist:
+        project = get_project(company=company, project_id=project_id)
+        return ProjectSite(project, get_site(company=company, site_id=site_id), is_linked=False)
+    return ProjectSite(link.project, link.site, is_linked=True)
 
 
 def get_holiday_names(*, company: Company, start_date: date, end_date: date) -> dict[date, str]:

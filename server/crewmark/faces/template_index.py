@@ -13,7 +13,7 @@ from crewmark.faces.selectors import list_usable_enrolments
 from crewmark.faces.template_storage import decrypt_template
 
 # Rounding error must not make a template nearer than an identical one.
-DISTANCE_TOLERANCE = 1e-5
+SQUARED_DISTANCE_TOLERANCE = 1e-5
 
 
 @dataclass(frozen=True)
@@ -24,8 +24,9 @@ class TemplateIndex:
     templates: NDArray[np.float32]
 
     def list_nearer_enrolment_ids(self, probe: Embedding, distance: float) -> list[UUID]:
-        distances = np.linalg.norm(self.templates - probe, axis=1)
-        row_indexes = np.flatnonzero(distances < distance - DISTANCE_TOLERANCE)
+        # This holds for unit vectors, and unlike a subtraction it does not copy every template.
+        squared_distances = 2 - 2 * np.vecdot(self.templates, probe)
+        row_indexes = np.flatnonzero(squared_distances < distance**2 - SQUARED_DISTANCE_TOLERANCE)
         return [self.enrolment_ids[row_index] for row_index in row_indexes]
 
 

@@ -9,7 +9,7 @@ from crewmark.accounts.serializers import AssignmentSerializer, TokenPairSeriali
 from crewmark.attendance.selectors.days import list_day_summaries
 from crewmark.attendance.serializers.days import DayRangeQuerySerializer, DaySummarySerializer
 from crewmark.attendance.serializers.today import TodaySerializer, serialize_today
-from crewmark.common.views import serialize_list, validate_body, validate_query
+from crewmark.common.views import serialize_item, serialize_list, validate_body, validate_query
 from crewmark.profiles.selectors import get_profile
 from crewmark.profiles.serializers import (
     PasswordChangeSerializer,
@@ -22,7 +22,7 @@ from crewmark.profiles.services import change_password, update_preferences
 class ProfileView(APIView):
     @extend_schema(operation_id="getProfile", responses=ProfileSerializer)
     def get(self, request: Request) -> Response:
-        return Response(ProfileSerializer(get_profile(get_caller(request))).data)
+        return Response(serialize_item(get_profile(get_caller(request)), ProfileSerializer))
 
     @extend_schema(
         operation_id="updatePreferences", request=PreferencesSerializer, responses=ProfileSerializer
@@ -40,7 +40,8 @@ class PasswordView(APIView):
     )
     def post(self, request: Request) -> Response:
         body = validate_body(request, PasswordChangeSerializer)
-        return Response(TokenPairSerializer(change_password(user=get_caller(request), **body)).data)
+        tokens = change_password(user=get_caller(request), **body)
+        return Response(serialize_item(tokens, TokenPairSerializer))
 
 
 class TodayView(APIView):

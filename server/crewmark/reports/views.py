@@ -8,7 +8,7 @@ from crewmark.accounts.authentication import IsSupervisor, get_caller
 from crewmark.attendance.services.absences import record_absences
 from crewmark.common.csv_writing import build_csv_response
 from crewmark.common.pagination import NextPagePagination, PageQuerySerializer
-from crewmark.common.views import validate_query
+from crewmark.common.views import serialize_item, validate_query
 from crewmark.reports.exports.services import export_report
 from crewmark.reports.filter_options import get_filter_options
 from crewmark.reports.filters import ReportFilter, build_team_scope, select_report_days
@@ -49,7 +49,7 @@ class ReportView(APIView):
             "totals": totals,
             "date_totals": date_totals,
         }
-        return Response(ReportPageSerializer(page).data)
+        return Response(serialize_item(page, ReportPageSerializer))
 
 
 class ReportExportView(APIView):
@@ -80,4 +80,4 @@ class FilterOptionsView(APIView):
     @extend_schema(operation_id="getReportFilterOptions", responses=ReportFilterOptionsSerializer)
     def get(self, request: Request) -> Response:
         options = get_filter_options(build_team_scope(get_caller(request)))
-        return Response(ReportFilterOptionsSerializer(options).data)
+        return Response(serialize_item(options, ReportFilterOptionsSerializer))

@@ -6,7 +6,16 @@ from django.db.models import QuerySet
 from crewmark.accounts.models import User
 from crewmark.accounts.reporting_chain import can_view_user, get_visible_user, list_visible_users
 from crewmark.attendance.models import Punch
+from crewmark.attendance.rules.facts import get_sort_key
 from crewmark.common.errors import NotFoundError
+
+DAY_PUNCH_FIELDS = [
+    *[field.name for field in Punch._meta.fields],
+    "actor__display_name",
+    "project__name",
+    "site__name",
+    "reviewed_by__display_name",
+]
 
 
 def select_punches() -> QuerySet[Punch]:
@@ -14,8 +23,14 @@ def select_punches() -> QuerySet[Punch]:
     return Punch.objects.select_related("user", "actor", "project", "site", "reviewed_by")
 
 
-def list_day_punches(*, user: User, work_date: date) -> QuerySet[Punch]:
-    return select_punches().filter(user=user, work_date=work_date).order_by("at", "-type", "id")
+def list_day_punches(*, user: User, work_date: date) -> list[Punch]:
+    punches = (
+        user.punches.filter(work_date=work_date)
+        .select_related("actor", "project", "site", "reviewed_by")
+        .only(*DAY_PUNCH_FIELDS)
+    )
+    # With `order_by`, Django takes longer to compile this wide query than to run it.
+    return sorted(punches, key=lambda punch: get_sort_key(punch.build_fact()))
 
 
 def list_visible_punches(

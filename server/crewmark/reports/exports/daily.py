@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from datetime import datetime
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 from django.utils import timezone
@@ -69,6 +70,8 @@ def iterate_daily_rows(
         ]
 
 
+# Punches cluster in the same few minutes of each date.
+@lru_cache(maxsize=4096)
 def _format_local_time(instant: datetime | None, zone: ZoneInfo) -> str | None:
     """Include the date, because a night shift ends after its work date."""
     return None if instant is None else instant.astimezone(zone).strftime("%Y-%m-%d %H:%M")
