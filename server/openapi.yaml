@@ -3489,8 +3489,8 @@ components:
         earlierMissedOut:
           allOf:
           - $ref: '#/components/schemas/Pair'
-          nullable: true
           readOnly: true
+          nullable: true
       required:
       - allowsAnyTime
       - date
