@@ -16,3 +16,16 @@ it('keeps the language of each instance independent', async () => {
 
   expect(firstInstance.language).toBe('en');
 });
+
+it.each([
+  ['en', 0, '0 punches recorded'],
+  ['hi', 0, '0 पंच दर्ज हुआ'],
+  ['hi', 2, '2 पंच दर्ज हुए'],
+  ['bn', 0, '0টি পাঞ্চ রেকর্ড হয়েছে'],
+  ['es', 1, '1 marcaje registrado'],
+  ['es', 1_000_000, '1000000 marcajes registrados'],
+])('selects the %s plural form for count=%d', (language, count, expected) => {
+  const i18n = createI18n(language);
+
+  expect(i18n.t('punch.proxy.recorded', { count })).toBe(expected);
+});
