@@ -34,7 +34,7 @@ test('home and timesheet', async ({ demo, openApp, t }) => {
 
   await page.getByText(t('timesheet.today'), { exact: true }).click();
   await expect(
-    page.getByText(t('timesheet.punches'), { exact: true }),
+    page.getByRole('heading', { name: t('timesheet.punches') }),
   ).toBeVisible();
   await capture(page, 'timesheet-day');
 });

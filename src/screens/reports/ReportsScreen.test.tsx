@@ -36,7 +36,7 @@ it('opens on the last 7 days with the totals of the whole filter', async () => {
 });
 
 it.each([
-  ['Missed out', { hasMissedOut: true }],
+  ['No punch out', { hasMissedOut: true }],
   ['In review', { flaggedPunchCount: 1 }],
   ['1h 30m overtime', { overtimeMinutes: 90 }],
 ])('marks a row with "%s"', async (mark, fields) => {
