@@ -68,6 +68,8 @@ export function createPunchQueue(
       // The phone's own checks passed, so its role, policy or assignments may be out of date.
       store.dispatch(api.util.invalidateTags(['Profile']));
     }
+    // A long queue on a weak signal fails often, but is making progress.
+    scheduler.resetBackoff();
     return 'completed';
   }
 

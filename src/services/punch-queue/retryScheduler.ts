@@ -6,6 +6,8 @@ const BACKOFF_OPTIONS = { initialDelayMs: 2000, maxDelayMs: 5 * MINUTE_MS };
 export interface RetryScheduler {
   /** Runs the task now, or after the run in progress. Resolves when that run ends. */
   runTask: () => Promise<void>;
+  /** Makes the next delay the shortest again. */
+  resetBackoff: () => void;
   cancelRetry: () => void;
 }
 
@@ -38,5 +40,11 @@ export function createRetryScheduler(
     return nextRun;
   }
 
-  return { runTask, cancelRetry: () => clearTimeout(timeoutId) };
+  return {
+    runTask,
+    resetBackoff() {
+      failureCount = 0;
+    },
+    cancelRetry: () => clearTimeout(timeoutId),
+  };
 }
