@@ -71,6 +71,12 @@ def test_body_over_16_mb_is_refused_before_it_is_read(client):
     assert "16 MB" in response.json()["detail"]
 
 
+def test_body_of_unauthorized_request_is_read_to_its_end(client):
+    response = client.post("/api/v1/punches", {"type": "in"}, HTTP_AUTHORIZATION="Bearer expired")
+
+    assert (response.status_code, response.wsgi_request.read()) == (401, b"")
+
+
 @pytest.mark.parametrize("path", ["unknown", "me/", "punches/not-a-uuid", "punches/%00"])
 def test_unknown_route_is_not_found(client, path):
     assert get_error(client.get(f"/api/v1/{path}")) == (404, "not_found")
