@@ -91,6 +91,7 @@ async function capturePunch(
     distanceM: null,
     workDate,
     dayEndAt: at,
+    isOutsideWindow: false,
     delivery: { status: 'pending' },
   };
 }
