@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
+import { spacing } from '../../theme/tokens';
 import { LanguageSheet, useLanguageName } from '../settings/LanguageSheet';
 
 export function LanguageButton(): ReactElement {
@@ -27,4 +28,7 @@ export function LanguageButton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-end' } });
+// The margin cancels the screen's gap, which keeps Sign in visible on a small phone.
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-end', marginBottom: -spacing.lg },
+});
