@@ -53,6 +53,8 @@ test('a department and Late show only matching rows, also after check-out', asyn
   await chooseFilter(page, t, 'status', 'Late');
   await expect(getRows(page)).toHaveText([/Asha Rao.*Late.*08:30/]);
   await lateApi.sendPunch({ type: 'out', at: clock.getInstant('12:30') });
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await openReports(page, t);
 
   await expect(getRows(page)).toHaveText([/Asha Rao.*Late.*12:30.*4h 00m/]);
 });

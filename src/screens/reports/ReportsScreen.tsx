@@ -33,7 +33,7 @@ export function ReportsScreen(): ReactElement {
   const { filter, ...filterProps } = useReportFilter();
   const [ordering, setOrdering] = useState<ReportOrdering>('-date');
   const [sheetName, setSheetName] = useState<ReportSheetName | null>(null);
-  // A tab stays mounted, and every punch in the team would refetch its report unseen.
+  // A tab stays mounted. Skipping refetches the report on each return, and never while unseen.
   const isTabHidden = useNavigationState(
     ({ routes, index }) => routes[index]?.name !== 'ReportsTab',
   );
