@@ -68,7 +68,7 @@ class AccountActionsAdmin(CompanyAdmin):
             request,
             "Disable account",
             f"{user} will be signed out at once and no longer marked absent. Their enrolled face "
-            "is deleted. Their past attendance stays in reports.",
+            "is deleted. Their past attendance and all of their approved leave stay in reports.",
             form=form,
             submit_variant="danger",
         )
