@@ -3,6 +3,7 @@
 from crewmark.backoffice.admin import (
     assignments,
     attendance,
+    audit,
     company,
     policies,
     requests,
@@ -10,4 +11,4 @@ from crewmark.backoffice.admin import (
     users,
 )
 
-__all__ = ["assignments", "attendance", "company", "policies", "requests", "smtp", "users"]
+__all__ = ["assignments", "attendance", "audit", "company", "policies", "requests", "smtp", "users"]

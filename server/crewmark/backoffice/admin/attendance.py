@@ -1,21 +1,23 @@
-from contextlib import suppress
-from datetime import datetime
 from typing import Any
 
 from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
-from django.utils.formats import date_format
-from django.utils.timezone import localdate, localtime
+from django.utils.timezone import localdate
 from unfold.contrib.filters.admin import ChoicesDropdownFilter
 from unfold.decorators import display
 
 from crewmark.attendance.choices import DayStatus, PunchOutcome
 from crewmark.attendance.models import DaySummary, Punch
 from crewmark.attendance.services.absences import record_absences
-from crewmark.audit.models import AuditEntry
 from crewmark.backoffice.admin.base import ReadOnlyAdmin
 from crewmark.backoffice.admin.filters import CompanyRecordFilter, DateRangeFilter
+from crewmark.backoffice.admin.formatting import (
+    format_clock_time,
+    format_code,
+    format_duration,
+    format_instant,
+)
 from crewmark.backoffice.admin_site import admin_site
 from crewmark.backoffice.session import get_company
 
@@ -62,7 +64,7 @@ class PunchAdmin(ReadOnlyAdmin):
     @admin.display(description="Reason")
     def show_reasons(self, punch: Punch) -> str:
         codes = dict.fromkeys(filter(None, [punch.reason, *punch.flags]))
-        return ", ".join(map(_format_code, codes)) or "-"
+        return ", ".join(map(format_code, codes)) or "-"
 
     @admin.display(description="Punched by")
     def show_actor(self, punch: Punch) -> str:
@@ -78,7 +80,7 @@ class PunchAdmin(ReadOnlyAdmin):
     @admin.display(description="Received")
     def show_arrival(self, punch: Punch) -> str:
         suffix = ", after waiting on the phone" if punch.offline_queued else ""
-        return _format_instant(punch.server_at) + suffix
+        return format_instant(punch.server_at) + suffix
 
 
 @admin.register(DaySummary, site=admin_site)
@@ -116,15 +118,15 @@ class DaySummaryAdmin(ReadOnlyAdmin):
 
     @admin.display(description="First in")
     def show_first_in(self, summary: DaySummary) -> str:
-        return _format_clock_time(summary.first_in)
+        return format_clock_time(summary.first_in)
 
     @admin.display(description="Last out")
     def show_last_out(self, summary: DaySummary) -> str:
-        return _format_clock_time(summary.last_out)
+        return format_clock_time(summary.last_out)
 
     @admin.display(description="Worked")
     def show_worked_time(self, summary: DaySummary) -> str:
-        return _format_duration(summary.worked_minutes)
+        return format_duration(summary.worked_minutes)
 
     @admin.display(description="Notes")
     def show_notes(self, summary: DaySummary) -> str:
@@ -133,51 +135,8 @@ class DaySummaryAdmin(ReadOnlyAdmin):
             "Checked in": summary.open_pair,
             "Missed out": summary.has_missed_out,
             "In review": summary.flagged_punch_count,
-            f"Overtime {_format_duration(summary.overtime_minutes)}": summary.overtime_minutes,
+            f"Overtime {format_duration(summary.overtime_minutes)}": summary.overtime_minutes,
             f"{leave_length} {summary.leave_type} leave": summary.leave_type,
             f"Holiday: {summary.holiday_name}": summary.holiday_name,
         }
         return ", ".join(note for note, applies in conditions_by_note.items() if applies) or "-"
-
-
-@admin.register(AuditEntry, site=admin_site)
-class AuditEntryAdmin(ReadOnlyAdmin):
-    list_display = ["action", "at", "actor", "subject"]
-    list_filter = [("action", ChoicesDropdownFilter)]
-    list_select_related = ["actor", "subject"]
-    ordering = ["-at"]
-    search_fields = ["actor", "subject"]
-
-    fields = [*list_display, "entity_id", "show_details"]
-
-    @admin.display(description="Details")
-    def show_details(self, entry: AuditEntry) -> str:
-        lines = [
-            f"{_format_code(name)}: {_format_detail(value)}"
-            for name, value in entry.details.items()
-            if value is not None
-        ]
-        return "\n".join(lines) or "-"
-
-
-def _format_detail(value: object) -> str:
-    # localtime raises ValueError too, for a plain date.
-    with suppress(ValueError, OverflowError):
-        return _format_instant(datetime.fromisoformat(str(value)))
-    return str(value)
-
-
-def _format_instant(instant: datetime) -> str:
-    return date_format(localtime(instant), "DATETIME_FORMAT")
-
-
-def _format_code(code: str) -> str:
-    return code.replace("_", " ").capitalize()
-
-
-def _format_clock_time(instant: datetime | None) -> str:
-    return f"{localtime(instant):%H:%M}" if instant else "-"
-
-
-def _format_duration(minute_count: int) -> str:
-    return f"{minute_count // 60}h {minute_count % 60:02}m"
