@@ -1,6 +1,6 @@
-from datetime import timedelta
+from datetime import date, timedelta
 
-from django.db.models import Prefetch, QuerySet
+from django.db.models import Exists, OuterRef, Prefetch, QuerySet
 from django.utils import timezone
 
 from crewmark.accounts.models import Assignment
@@ -20,3 +20,9 @@ def list_current_assignments(company: Company) -> QuerySet[Assignment]:
         .prefetch_related(Prefetch("project__sites", Site.objects.filter(active=True)))
         .order_by("start_date", "project__name")
     )
+
+
+def build_assigned_condition(work_date: date) -> Exists:
+    """Match the users who are assigned to an active project on `work_date`."""
+    assignments = Assignment.objects.filter(user=OuterRef("id"), project__active=True)
+    return Exists(assignments.filter_overlapping(work_date, work_date))

@@ -19,6 +19,19 @@ def _validate_year(year: int) -> None:
         )
 
 
+def validate_date_range(
+    start_date: date, end_date: date, *, max_day_count: int, field_name: str
+) -> None:
+    """Raise ValidationError on `field_name` if the inclusive range is reversed or too long."""
+    day_count = (end_date - start_date).days + 1
+    if day_count < 1:
+        message = f"end_date={end_date} is before start_date={start_date}"
+        raise serializers.ValidationError({field_name: message}, code="end_before_start")
+    if day_count > max_day_count:
+        message = f"day_count={day_count} exceeds limit={max_day_count}"
+        raise serializers.ValidationError({field_name: message}, code="range_too_long")
+
+
 class BoundedDateField(serializers.DateField):
     def to_internal_value(self, value: date | str) -> date:
         parsed_date = super().to_internal_value(value)
@@ -67,13 +80,12 @@ class DateRangeSerializer(serializers.Serializer[Any]):
         }
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        day_count = (attrs["end_date"] - attrs["start_date"]).days + 1
-        if day_count < 1:
-            message = f"to={attrs['end_date']} is before from={attrs['start_date']}"
-            raise serializers.ValidationError({"to": message}, code="end_before_start")
-        if day_count > self.max_day_count:
-            message = f"day_count={day_count} exceeds limit={self.max_day_count}"
-            raise serializers.ValidationError({"to": message}, code="range_too_long")
+        validate_date_range(
+            attrs["start_date"],
+            attrs["end_date"],
+            max_day_count=self.max_day_count,
+            field_name="to",
+        )
         return attrs
 
 

@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime
-from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
@@ -36,7 +35,7 @@ class RequestDetails:
     end_date: date
     leave_type: str | None = None
     half_day: bool = False
-    hours: Decimal | None = None
+    overtime_minutes: int | None = None
 
     def build_params(self) -> dict[str, Any]:
         return {
@@ -45,7 +44,7 @@ class RequestDetails:
             "end_date": self.end_date.isoformat(),
             "leave_type": self.leave_type,
             "half_day": self.half_day,
-            "overtime_minutes": round(self.hours * 60) if self.hours else None,
+            "overtime_minutes": self.overtime_minutes,
         }
 
 

@@ -1,5 +1,3 @@
-from decimal import Decimal
-
 from crewmark.notifications.models import Notification
 from crewmark.notifications.services import notify_punch_rejected, notify_request_filed
 from tests.notifications.support import build_punch_details, build_request_details, notify_decision
@@ -32,7 +30,7 @@ def test_decision_does_not_notify_filer_who_decided(employee, supervisor):
 
 
 def test_overtime_decision_carries_minutes(employee):
-    notify_decision(employee, kind="overtime", leave_type=None, hours=Decimal("1.5"))
+    notify_decision(employee, kind="overtime", leave_type=None, overtime_minutes=90)
 
     notification = Notification.objects.get()
     assert notification.title == "Overtime approved"

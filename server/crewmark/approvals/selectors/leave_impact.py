@@ -11,7 +11,6 @@ from crewmark.accounts.choices import UserStatus
 from crewmark.accounts.models import User
 from crewmark.approvals.selectors.calendars import load_calendars
 from crewmark.approvals.selectors.leave_balances import LeaveBalanceLookup
-from crewmark.approvals.selectors.requests import list_approved_leave
 from crewmark.attendance.models import LeaveRequest
 from crewmark.attendance.rules.clock import list_dates
 from crewmark.attendance.rules.day import Day, count_leave_days
@@ -41,7 +40,7 @@ def count_request_days(leave: LeaveRequest, calendar: WorkCalendar) -> Decimal:
 def preview_leave(*, user: User, type: str, start: date, end: date, half_day: bool) -> LeavePreview:
     leave = LeaveRequest(user=user, type=type, start=start, end=end, half_day=half_day)
     calendars = load_calendars([leave])
-    overlapping_leave = list_approved_leave(start=start, end=end).filter(user=user)
+    overlapping_leave = LeaveRequest.objects.filter_approved(start, end).filter(user=user)
     return LeavePreview(
         day_count=count_request_days(leave, calendars[leave.id]),
         allowance_impacts=map_allowance_impacts([leave], calendars)[leave.id],
@@ -68,9 +67,9 @@ def map_away_teammates(leave_requests: Sequence[LeaveRequest]) -> dict[UUID, lis
     if not leave_requests:
         return {}
     crew_leave = list(
-        list_approved_leave(
-            start=min(leave.start for leave in leave_requests),
-            end=max(leave.end for leave in leave_requests),
+        LeaveRequest.objects.filter_approved(
+            start_date=min(leave.start for leave in leave_requests),
+            end_date=max(leave.end for leave in leave_requests),
         )
         .filter(
             user__supervisor__in={leave.user.supervisor_id for leave in leave_requests},

@@ -1,5 +1,4 @@
 from collections.abc import Collection
-from datetime import date
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -56,13 +55,6 @@ def get_visible_request(*, viewer: User, request_id: UUID) -> AnyRequest:
     if request is None or not can_view_user(viewer=viewer, user=request.user):
         raise NotFoundError(f"request_id={request_id} was not found")
     return request
-
-
-def list_approved_leave(*, start: date, end: date) -> QuerySet[LeaveRequest]:
-    """Return everyone's approved leave that overlaps the dates from `start` to `end`."""
-    return LeaveRequest.objects.filter(
-        status=RequestStatus.APPROVED, start__lte=end, end__gte=start
-    )
 
 
 def find_approver(*, user: User, filed_by: User) -> User | None:

@@ -16,6 +16,7 @@ from crewmark.common.serializers import (
     BoundedDateField,
     ClientIdField,
     ClockTimeField,
+    validate_date_range,
 )
 from crewmark.companies.choices import LeaveType
 
@@ -57,15 +58,10 @@ class LeavePeriodSerializer(SubjectSerializer):
     half_day = serializers.BooleanField(default=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        day_count = (attrs["end"] - attrs["start"]).days + 1
-        if day_count < 1:
-            message = f"end={attrs['end']} is before start={attrs['start']}"
-            raise serializers.ValidationError({"end": message}, code="end_before_start")
-        if day_count > MAX_LEAVE_DAY_COUNT:
-            message = f"day_count={day_count} exceeds limit={MAX_LEAVE_DAY_COUNT}"
-            raise serializers.ValidationError({"end": message}, code="range_too_long")
-        if attrs["half_day"] and day_count > 1:
-            message = f"half_day requires start=end, but day_count={day_count}"
+        start, end = attrs["start"], attrs["end"]
+        validate_date_range(start, end, max_day_count=MAX_LEAVE_DAY_COUNT, field_name="end")
+        if attrs["half_day"] and start != end:
+            message = f"half_day requires start={start} to equal end={end}"
             raise serializers.ValidationError({"half_day": message}, code="multiple_dates")
         return attrs
 

@@ -20,7 +20,7 @@ def build_request_details(request: AnyRequest) -> RequestDetails:
     )
     if isinstance(request, LeaveRequest):
         return replace(details, leave_type=request.type, half_day=request.half_day)
-    return replace(details, hours=request.hours)
+    return replace(details, overtime_minutes=request.minutes if request.hours else None)
 
 
 def audit_request(*, request: AnyRequest, actor: User, action: AuditAction) -> None:

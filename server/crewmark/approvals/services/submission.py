@@ -18,7 +18,6 @@ from crewmark.approvals.selectors.requests import (
     RequestModel,
     find_approver,
     find_request,
-    list_approved_leave,
 )
 from crewmark.approvals.services.corrections import complete_correction
 from crewmark.approvals.services.request_details import audit_request, build_request_details
@@ -82,7 +81,7 @@ def submit_overtime(
 
 
 def check_no_leave_overlap(leave: LeaveRequest) -> None:
-    approved_leave = list_approved_leave(start=leave.start, end=leave.end)
+    approved_leave = LeaveRequest.objects.filter_approved(leave.start, leave.end)
     if overlapping := approved_leave.filter(user=leave.user).first():
         raise RuleViolationError(
             "leave_overlap",

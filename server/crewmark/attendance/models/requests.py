@@ -1,5 +1,6 @@
 import datetime
 from decimal import Decimal
+from typing import Self
 
 from django.contrib.postgres.constraints import ExclusionConstraint
 from django.contrib.postgres.fields import DateRangeField, DateTimeRangeField, RangeOperators
@@ -8,7 +9,7 @@ from django.utils import timezone
 
 from crewmark.accounts.models import User
 from crewmark.attendance.choices import AttendanceRequestKind, RequestStatus
-from crewmark.attendance.rules.clock import MINUTE
+from crewmark.attendance.rules.clock import MINUTE, convert_hours_to_minutes
 from crewmark.attendance.rules.facts import CorrectionFact, WorkLocation
 from crewmark.companies.choices import LeaveType
 from crewmark.companies.models import CompanyRecord, Project
@@ -24,6 +25,8 @@ LEAVE_DATE_RANGE = models.Func(
 CORRECTION_TIME_RANGE = models.Func(
     "starts_at", "ends_at", function="TSTZRANGE", output_field=DateTimeRangeField()
 )
+
+DateOperand = datetime.date | models.OuterRef
 
 
 class BaseRequest(CompanyRecord):
@@ -45,6 +48,12 @@ class BaseRequest(CompanyRecord):
         return self.status == RequestStatus.PENDING
 
 
+class LeaveRequestQuerySet(models.QuerySet["LeaveRequest"]):
+    def filter_approved(self, start_date: DateOperand, end_date: DateOperand) -> Self:
+        """Keep the approved leave that overlaps the dates from `start_date` to `end_date`."""
+        return self.filter(status=RequestStatus.APPROVED, start__lte=end_date, end__gte=start_date)
+
+
 class LeaveRequest(BaseRequest):
     kind = "leave"
 
@@ -52,6 +61,8 @@ class LeaveRequest(BaseRequest):
     start = models.DateField()
     end = models.DateField()
     half_day = models.BooleanField(default=False)
+
+    objects = LeaveRequestQuerySet.as_manager()
 
     class Meta:
         indexes = [models.Index(name="leave_user_end", fields=["user", "end"])]
@@ -152,7 +163,7 @@ class AttendanceRequest(BaseRequest):
     @property
     def minutes(self) -> int:
         if self.hours is not None:
-            return round(self.hours * 60)
+            return convert_hours_to_minutes(self.hours)
         correction = self.build_correction_fact()
         return (correction.out_at - correction.in_at) // MINUTE
 

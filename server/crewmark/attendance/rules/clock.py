@@ -1,4 +1,5 @@
 from datetime import UTC, date, datetime, time, timedelta
+from decimal import Decimal
 from zoneinfo import ZoneInfo
 
 MINUTE = timedelta(minutes=1)
@@ -7,6 +8,10 @@ DAY = timedelta(days=1)
 
 def truncate_to_minute(instant: datetime) -> datetime:
     return instant.replace(second=0, microsecond=0)
+
+
+def convert_hours_to_minutes(hours: Decimal) -> int:
+    return round(hours * 60)
 
 
 def build_instant(local_date: date, clock_time: time, zone: ZoneInfo) -> datetime:

@@ -5,7 +5,7 @@ from datetime import date, timedelta
 from crewmark.accounts.models import User
 from crewmark.attendance.choices import RequestStatus
 from crewmark.attendance.models import AttendanceRequest, LeaveRequest, Punch
-from crewmark.attendance.rules.clock import list_dates
+from crewmark.attendance.rules.clock import convert_hours_to_minutes, list_dates
 from crewmark.attendance.rules.facts import (
     AttendanceFacts,
     CorrectionFact,
@@ -33,7 +33,7 @@ def load_facts(user: User, start_date: date, end_date: date) -> AttendanceFacts:
     overtime_minutes_by_date = {}
     for work_date, hours, starts_at, ends_at, project_id, project_name in approved_requests:
         if hours is not None:
-            overtime_minutes_by_date[work_date] = round(hours * 60)
+            overtime_minutes_by_date[work_date] = convert_hours_to_minutes(hours)
         elif starts_at and ends_at:
             location = WorkLocation(project_id, project_name)
             corrections.append(CorrectionFact(work_date, starts_at, ends_at, location))
@@ -62,11 +62,10 @@ def _load_punches(user: User, date_range: tuple[date, date]) -> list[PunchFact]:
 
 
 def _load_leave(user: User, start_date: date, end_date: date) -> dict[date, LeaveFact]:
-    approved_leave = LeaveRequest.objects.filter(
-        user=user, status=RequestStatus.APPROVED, start__lte=end_date, end__gte=start_date
-    ).values_list("start", "end", "type", "half_day")
+    approved_leave = LeaveRequest.objects.filter_approved(start_date, end_date).filter(user=user)
+    rows = approved_leave.values_list("start", "end", "type", "half_day")
     return {
         leave_date: LeaveFact(leave_type, is_half_day)
-        for leave_start, leave_end, leave_type, is_half_day in approved_leave
+        for leave_start, leave_end, leave_type, is_half_day in rows
         for leave_date in list_dates(leave_start, leave_end)
     }

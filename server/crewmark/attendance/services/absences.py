@@ -9,7 +9,8 @@ from django.db.models import Exists, OuterRef, Q
 from django.utils import timezone
 
 from crewmark.accounts.locks import lock_company
-from crewmark.accounts.models import Assignment, User
+from crewmark.accounts.models import User
+from crewmark.accounts.selectors import build_assigned_condition
 from crewmark.attendance.models import DaySummary
 from crewmark.attendance.rules.clock import list_dates, truncate_to_minute
 from crewmark.attendance.rules.day import Day, is_absence_due
@@ -78,10 +79,9 @@ def _build_expected_days(
     schedules_by_policy_id: dict[UUID, DaySchedule], work_date: date
 ) -> dict[User, Day]:
     """Return an empty day for each user who was expected on `work_date` and has no summary."""
-    assignments = Assignment.objects.filter(user=OuterRef("id"), project__active=True)
     users_without_summary = (
         User.objects.filter(
-            Exists(assignments.filter_overlapping(work_date, work_date)),
+            build_assigned_condition(work_date),
             ~Exists(DaySummary.objects.filter(user=OuterRef("id"), date=work_date)),
             role__policy__in=list(schedules_by_policy_id),
         )

@@ -9,8 +9,8 @@ from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.utils import timezone
 
 from crewmark.accounts.choices import UserStatus
-from crewmark.accounts.models import Assignment, User
-from crewmark.attendance.choices import RequestStatus
+from crewmark.accounts.models import User
+from crewmark.accounts.selectors import build_assigned_condition
 from crewmark.attendance.models import DaySummary, LeaveRequest
 from crewmark.attendance.rules.clock import DAY, list_dates
 from crewmark.attendance.rules.reminders import (
@@ -106,17 +106,9 @@ def _select_unreminded_users(reminder: Reminder, policy_ids: list[UUID]) -> Quer
 
 def _find_ids_without_in(users: QuerySet[User], reminder: Reminder) -> set[UUID]:
     work_date = reminder.work_date
-    assignments = Assignment.objects.filter(user=OuterRef("id"), project__active=True)
-    full_day_leave = LeaveRequest.objects.filter(
-        user=OuterRef("id"),
-        status=RequestStatus.APPROVED,
-        half_day=False,
-        start__lte=work_date,
-        end__gte=work_date,
-    )
-    expected_users = users.filter(
-        Exists(assignments.filter_overlapping(work_date, work_date)), ~Exists(full_day_leave)
-    )
+    approved_leave = LeaveRequest.objects.filter_approved(work_date, work_date)
+    full_day_leave = approved_leave.filter(user=OuterRef("id"), half_day=False)
+    expected_users = users.filter(build_assigned_condition(work_date), ~Exists(full_day_leave))
     # With continuous windows, the previous date's pair can still be running.
     summaries = DaySummary.objects.filter(
         Q(missed_out_since__isnull=False)

@@ -13,7 +13,7 @@ from django.db.models.functions import JSONObject
 
 from crewmark.accounts.models import User
 from crewmark.accounts.reporting_chain import select_team_ids
-from crewmark.attendance.choices import PunchOutcome, PunchState, RequestStatus
+from crewmark.attendance.choices import PunchOutcome, PunchState
 from crewmark.attendance.models import DaySummary, LeaveRequest, Punch
 from crewmark.attendance.models.day_encoding import decode_pair
 from crewmark.attendance.rules.day import Day
@@ -95,10 +95,6 @@ def _select_last_punch_site() -> Subquery:
 
 
 def _select_leave_end() -> Case:
-    approved_leave = LeaveRequest.objects.filter(
-        user=OuterRef("user"),
-        status=RequestStatus.APPROVED,
-        start__lte=OuterRef("date"),
-        end__gte=OuterRef("date"),
-    )
-    return Case(When(leave_type__isnull=False, then=Subquery(approved_leave.values("end")[:1])))
+    approved_leave = LeaveRequest.objects.filter_approved(OuterRef("date"), OuterRef("date"))
+    end_dates = approved_leave.filter(user=OuterRef("user")).values("end")
+    return Case(When(leave_type__isnull=False, then=Subquery(end_dates[:1])))
