@@ -1,10 +1,12 @@
+from datetime import time
+
 import pytest
 from aiosmtpd.controller import Controller
 from asgiref.sync import sync_to_async
 from django.db import connections
 
 from crewmark.companies.models import SmtpSettings
-from tests.factories import CompanyFactory, ProjectFactory, SiteFactory, UserFactory
+from tests.factories import CompanyFactory, ProjectFactory, SiteFactory, UserFactory, build_windows
 from tests.notifications.mailbox import Mailbox
 from tests.notifications.support import EventSocket, find_free_port
 from tests.support import MONDAY, build_local_time
@@ -57,6 +59,17 @@ def supervisor(company, project, manager):
 @pytest.fixture
 def employee(company, project, supervisor):
     return UserFactory(company=company, project=project, supervisor=supervisor)
+
+
+@pytest.fixture
+def night_worker(company, project, supervisor):
+    return UserFactory(
+        company=company,
+        project=project,
+        supervisor=supervisor,
+        role__policy__windows=build_windows("22:00", "06:00"),
+        role__policy__late_after=time(22, 10),
+    )
 
 
 @pytest.fixture

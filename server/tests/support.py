@@ -4,6 +4,7 @@ import json
 import uuid
 from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, date, datetime, time, timedelta
+from io import BytesIO
 from pathlib import Path
 from threading import Barrier
 from zoneinfo import ZoneInfo
@@ -39,6 +40,12 @@ def load_cases(name):
 
 def read_portrait(name):
     return (REPOSITORY_ROOT / "dev" / "portraits" / f"{name}.jpg").read_bytes()
+
+
+def encode_image(image, image_format, **options):
+    output = BytesIO()
+    image.save(output, image_format, **options)
+    return output.getvalue()
 
 
 def build_upload(content):

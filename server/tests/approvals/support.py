@@ -3,11 +3,9 @@
 from datetime import timedelta
 
 from crewmark.common.camel_case import camelize_keys
-from tests.support import MONDAY, build_upload, create_client, post_punch, read_portrait
+from tests.support import MONDAY, TUESDAY, build_upload, create_client, post_punch, read_portrait
 
-TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, NEXT_MONDAY = (
-    MONDAY + timedelta(days=offset) for offset in (1, 2, 3, 4, 7)
-)
+NEXT_MONDAY = MONDAY + timedelta(weeks=1)
 
 
 def get_json(user, path, **query):

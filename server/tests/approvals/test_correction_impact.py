@@ -1,7 +1,7 @@
 import pytest
 
-from tests.approvals.support import FRIDAY, TUESDAY, approve_request, file_correction, get_json
-from tests.support import create_punch, get_day
+from tests.approvals.support import approve_request, file_correction, get_json
+from tests.support import FRIDAY, TUESDAY, create_punch, get_day
 
 
 @pytest.fixture(autouse=True)

@@ -6,7 +6,6 @@ from django.db import IntegrityError
 from crewmark.accounts.models import Assignment
 from crewmark.attendance.models import AttendanceRequest
 from tests.approvals.support import (
-    TUESDAY,
     approve_request,
     cancel_request,
     file_correction,
@@ -14,7 +13,7 @@ from tests.approvals.support import (
     reject_request,
 )
 from tests.factories import ProjectFactory, UserFactory
-from tests.support import create_punch, get_day, get_error, update_record
+from tests.support import TUESDAY, create_punch, get_day, get_error, update_record
 
 
 @pytest.fixture(autouse=True)

@@ -3,16 +3,9 @@ import uuid
 from crewmark.attendance.models import LeaveRequest
 from crewmark.audit.models import AuditEntry
 from crewmark.notifications.models import Notification
-from tests.approvals.support import (
-    FRIDAY,
-    file_leave,
-    file_overtime,
-    get_json,
-    post_leave,
-    post_overtime,
-)
+from tests.approvals.support import file_leave, file_overtime, get_json, post_leave, post_overtime
 from tests.factories import UserFactory
-from tests.support import get_error, update_record
+from tests.support import FRIDAY, get_error, update_record
 
 
 def test_repeated_id_returns_the_stored_request(employee):

@@ -4,19 +4,9 @@ import pytest
 
 from crewmark.attendance.models import LeaveRequest
 from crewmark.companies.models import Holiday, LeaveAllowance
-from tests.approvals.support import (
-    FRIDAY,
-    NEXT_MONDAY,
-    THURSDAY,
-    TUESDAY,
-    WEDNESDAY,
-    approve_request,
-    file_leave,
-    get_json,
-    get_request,
-)
+from tests.approvals.support import NEXT_MONDAY, approve_request, file_leave, get_json, get_request
 from tests.factories import UserFactory
-from tests.support import MONDAY, create_punch
+from tests.support import FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY, create_punch
 
 
 @pytest.fixture(autouse=True)

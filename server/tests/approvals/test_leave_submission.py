@@ -5,10 +5,6 @@ from django.db import IntegrityError
 
 from crewmark.attendance.models import LeaveRequest
 from tests.approvals.support import (
-    FRIDAY,
-    THURSDAY,
-    TUESDAY,
-    WEDNESDAY,
     approve_request,
     file_leave,
     get_request,
@@ -17,7 +13,7 @@ from tests.approvals.support import (
     post_leave,
     reject_request,
 )
-from tests.support import MONDAY, get_day, get_error
+from tests.support import FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY, get_day, get_error
 
 
 def test_leave_is_stored_as_pending(employee):

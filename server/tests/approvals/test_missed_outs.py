@@ -1,13 +1,7 @@
 import pytest
 
-from tests.approvals.support import (
-    TUESDAY,
-    approve_request,
-    file_correction,
-    get_json,
-    reject_request,
-)
-from tests.support import create_punch
+from tests.approvals.support import approve_request, file_correction, get_json, reject_request
+from tests.support import TUESDAY, create_punch
 
 
 @pytest.fixture(autouse=True)

@@ -1,13 +1,13 @@
 import pytest
 
 from tests.approvals.support import (
-    TUESDAY,
     approve_request,
     file_overtime,
+    get_json,
     post_overtime,
     reject_request,
 )
-from tests.support import create_punch, get_day, get_error
+from tests.support import TUESDAY, create_punch, get_day, get_error
 
 
 def test_approved_overtime_is_separate_from_worked_minutes(employee, supervisor):
@@ -64,3 +64,10 @@ def test_fields_of_a_correction_are_ignored(employee):
     claim = file_overtime(employee, in_at="08:00", out_at="17:00")
 
     assert (claim["inAt"], claim["outAt"], claim["hours"]) == (None, None, 1.5)
+
+
+def test_notification_gives_the_claim_in_minutes(employee, supervisor):
+    file_overtime(employee, hours=1.5)
+
+    [notification] = get_json(supervisor, "/notifications")["results"]
+    assert notification["messageParams"]["overtimeMinutes"] == 90

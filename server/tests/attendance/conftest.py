@@ -1,18 +1,6 @@
-from datetime import time
-
 import pytest
 
-from tests.factories import UserFactory, build_windows
-
-
-@pytest.fixture
-def night_worker(company, project):
-    return UserFactory(
-        company=company,
-        project=project,
-        role__policy__windows=build_windows("22:00", "06:00"),
-        role__policy__late_after=time(22, 10),
-    )
+from tests.factories import UserFactory
 
 
 @pytest.fixture

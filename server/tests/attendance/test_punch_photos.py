@@ -7,13 +7,7 @@ from PIL import ExifTags, Image
 
 from crewmark.attendance.models import Punch
 from tests.attendance.support import post_selfie
-from tests.support import create_client, get_error, post_punch
-
-
-def encode_image(image, image_format, **options):
-    output = BytesIO()
-    image.save(output, image_format, **options)
-    return output.getvalue()
+from tests.support import create_client, encode_image, get_error, post_punch
 
 
 def build_noise(width=64, height=48):

@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import pytest
 
 from crewmark.attendance.models import LeaveRequest
@@ -7,9 +5,15 @@ from crewmark.attendance.services.reminders import store_due_reminders
 from crewmark.companies.models import Holiday
 from crewmark.notifications.models import Notification
 from tests.factories import UserFactory, build_windows
-from tests.support import MONDAY, build_local_time, count_queries, create_punch, run_concurrently
+from tests.support import (
+    MONDAY,
+    TUESDAY,
+    build_local_time,
+    count_queries,
+    create_punch,
+    run_concurrently,
+)
 
-TUESDAY = MONDAY + timedelta(days=1)
 PUNCH_IN = "punch_in_reminder"
 PUNCH_OUT = "punch_out_reminder"
 

@@ -1,5 +1,4 @@
 import math
-from io import BytesIO
 
 import numpy as np
 from django.utils import timezone
@@ -15,12 +14,6 @@ POSES = ("front", "left", "right")
 
 def load_portrait(name):
     return decode_photo(read_portrait(name)).image
-
-
-def encode_image(image, **options):
-    output = BytesIO()
-    image.save(output, "JPEG", **options)
-    return output.getvalue()
 
 
 def build_enrolment_fields(person="astronaut", **portraits_by_pose):

@@ -13,7 +13,8 @@ from crewmark.faces.matcher import (
 )
 from crewmark.faces.model_files import DETECTOR_FILE_NAME
 from crewmark.faces.verification import compute_score
-from tests.faces.support import encode_image, load_portrait
+from tests.faces.support import load_portrait
+from tests.support import encode_image
 
 
 def compute_image_score(image, portrait):
@@ -50,7 +51,9 @@ def test_largest_face_is_matched():
 def test_photo_stored_sideways_is_matched_upright():
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
-    content = encode_image(load_portrait("astronaut-probe").rotate(90, expand=True), exif=exif)
+    content = encode_image(
+        load_portrait("astronaut-probe").rotate(90, expand=True), "JPEG", exif=exif
+    )
 
     assert compute_image_score(decode_photo(content).image, "astronaut-front") >= 0.8
 

@@ -1,30 +1,11 @@
-from datetime import time, timedelta
-
-import pytest
-
-from crewmark.attendance.models import LeaveRequest
-from crewmark.attendance.services.days import recompute_days
 from crewmark.common.camel_case import camelize_keys
 from crewmark.common.views import serialize_list
 from crewmark.companies.models import Holiday
 from crewmark.reports.team.board import list_board_members
 from crewmark.reports.team.serializers import BoardMemberSerializer
-from tests.factories import SiteFactory, UserFactory, build_windows
-from tests.support import MONDAY, create_client, create_punch
-
-TUESDAY = MONDAY + timedelta(days=1)
-SATURDAY = MONDAY + timedelta(days=5)
-
-
-@pytest.fixture
-def night_worker(company, project, supervisor):
-    return UserFactory(
-        company=company,
-        project=project,
-        supervisor=supervisor,
-        role__policy__windows=build_windows("22:00", "06:00"),
-        role__policy__late_after=time(22, 10),
-    )
+from tests.attendance.support import create_approved_leave
+from tests.factories import SiteFactory, UserFactory
+from tests.support import MONDAY, SATURDAY, TUESDAY, create_client, create_punch
 
 
 def list_members(supervisor):
@@ -98,16 +79,7 @@ def test_flagged_punch_is_counted(employee):
 
 
 def test_member_on_leave_has_its_end_date(employee):
-    LeaveRequest.objects.create(
-        company=employee.company,
-        user=employee,
-        filed_by=employee,
-        type="annual",
-        start=MONDAY,
-        end=TUESDAY,
-        status="approved",
-    )
-    recompute_days(user=employee, start_date=MONDAY, end_date=TUESDAY)
+    create_approved_leave(employee, end=TUESDAY)
 
     assert get_member_fields(employee, "status", "leaveEnd") == ("on_leave", "2027-03-02")
 
