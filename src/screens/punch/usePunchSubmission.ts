@@ -5,7 +5,7 @@ import { useAppServices } from '../../hooks/useAppServices';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppSelector } from '../../store/hooks';
 import { selectQueuedPunches } from '../../store/punchQueueSlice';
-import { buildQueuedPunch, type PunchDraft } from './punchSubject';
+import { buildQueuedPunch, type PunchDraft } from './punchDraft';
 
 export interface PunchSubmission {
   /** `done` also when the server did not answer in time, and the punches are pending. */
