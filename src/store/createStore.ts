@@ -32,7 +32,14 @@ export function createStore(
 ): AppStore {
   return configureStore({
     reducer: persistReducer<RootState, UnknownAction>(
-      { key: 'preferences', version: 1, storage, whitelist: ['preferences'] },
+      {
+        key: 'preferences',
+        version: 1,
+        storage,
+        whitelist: ['preferences'],
+        // After its default 5 seconds, redux-persist would overwrite the stored values with the initial ones.
+        timeout: 0,
+      },
       rootReducer,
     ),
     middleware: getDefaultMiddleware =>

@@ -12,7 +12,15 @@ import { createReadStorage } from './readStorage';
 
 const OUTAGE_ERROR_CODES = ['network_error', 'server_error'];
 
-type Query = NonNullable<ApiState['queries'][string]>;
+/** An entry of RTK Query's cache, for any endpoint. */
+interface Query {
+  status: QueryStatus;
+  endpointName?: string;
+  originalArgs?: unknown;
+  data?: unknown;
+  error?: unknown;
+  fulfilledTimeStamp?: number;
+}
 
 export interface ReadCache {
   /** Loads `userId`'s stored reads into the store, so that screens draw before any request returns. */
