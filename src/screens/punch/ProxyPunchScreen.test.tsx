@@ -22,8 +22,20 @@ import {
 } from '../../test-support/renderApp';
 import {
   buildBoardMember,
+  createPhoneWithMember,
   createSupervisorPhone,
+  MEMBER_ID,
+  openMemberDetail,
 } from '../../test-support/team';
+
+const NEIGHBOURING_ASSIGNMENT = {
+  ...ASSIGNMENT,
+  project: {
+    ...PROJECT,
+    id: generateUuid(),
+    sites: [{ ...SITE, id: generateUuid(), lat: SITE.lat + 0.0008 }],
+  },
+};
 
 function buildReport(displayName, { punchMethod = 'gps', ...overrides } = {}) {
   const { user, role, policy } = buildProfile({ role: { punchMethod } });
@@ -269,15 +281,31 @@ it('does not count a queued punch whose window closed before its capture', async
 });
 
 it("keeps the selection when the supervisor's position moves nearer to another site", async () => {
-  const site = { ...SITE, id: generateUuid(), lat: SITE.lat + 0.001 };
-  const project = { ...PROJECT, id: generateUuid(), sites: [site] };
   const { device } = await renderCrew([
     buildReport('Ana'),
-    buildReport('Mina', { assignments: [{ ...ASSIGNMENT, project }] }),
+    buildReport('Mina', { assignments: [NEIGHBOURING_ASSIGNMENT] }),
   ]);
   await pressControl('Select all');
 
   act(() => device.location.setFix({ lat: SITE.lat + 0.0006 }));
 
   expect(screen.getByRole('checkbox', { name: /Ana/ })).toBeChecked();
+});
+
+it("starts from the member's own site when opened from their detail", async () => {
+  const phone = await createPhoneWithMember();
+  phone.apiAdapter.setResponse('GET /team/direct-reports', {
+    data: [
+      buildReport('Ana'),
+      buildReport('Mina', {
+        id: MEMBER_ID,
+        assignments: [NEIGHBOURING_ASSIGNMENT],
+      }),
+    ],
+  });
+  await openMemberDetail(phone);
+
+  await pressControl('Proxy punch');
+
+  expect(screen.getByRole('checkbox', { name: /Mina/ })).toBeChecked();
 });

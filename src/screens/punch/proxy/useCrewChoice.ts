@@ -75,9 +75,15 @@ export function useCrewChoice(
   const options = removeDuplicateOptions(
     memberStates.flatMap(state => state.options),
   );
+  const preferredOptions =
+    memberStates.find(
+      state => state.member.id === initialMemberId && state.options.length > 0,
+    )?.options ?? options;
   const option =
     selectedOption ??
-    (fix ? findNearestOption(options, fix, null) : options[0]);
+    (fix
+      ? findNearestOption(preferredOptions, fix, null)
+      : preferredOptions[0]);
   const candidates = memberStates.map(({ member, ...state }): Candidate => {
     const memberOption = findMemberOption(state.options, option);
     if (!state.isTimeAllowed) {
