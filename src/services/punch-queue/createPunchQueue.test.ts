@@ -154,6 +154,19 @@ describe('sending', () => {
     expect([5, 6]).toContain(queue.listSentFields().length);
   });
 
+  it('resets the backoff after each delivered punch', async () => {
+    const punches = Array.from({ length: 8 }, () => buildQueuedPunch());
+    const queue = await createQueue(
+      ...punches.flatMap(() => ['network_error', acceptPunch]),
+    );
+    await Promise.all(punches.map(queue.punchQueue.enqueuePunch));
+
+    await queue.punchQueue.flushQueue();
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(queue.listSentFields()).toHaveLength(2 * punches.length);
+  });
+
   it('still sends a punch after 100 failures', async () => {
     const queue = await createQueue(
       ...Array(100).fill('network_error'),
