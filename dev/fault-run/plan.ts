@@ -29,6 +29,8 @@ export interface PlannedPunch {
   workDate: string;
   photoDigest: string | null;
   refusal: 'outside_geofence' | null;
+  /** One of the last fields of a request, so a truncated request lacks it. */
+  appVersion: string;
 }
 
 /** What the phones send and the server must then hold. The input of `manage.py check_fault_run`. */
@@ -65,6 +67,7 @@ function planDay(member: Member, date: string, random: Random): Plan {
         ? createHash('sha256').update(buildPhoto(id)).digest('hex')
         : null,
       refusal,
+      appVersion: '1.0.0',
     };
   });
   return { punches, days: [{ username, date, workedMinutes }] };

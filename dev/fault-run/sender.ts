@@ -61,8 +61,9 @@ export async function signInSender(
 
 async function capturePunch(
   { phone, userId, projectId, siteId, directReports }: Sender,
-  { id, type, at, workDate, username, photoDigest, refusal }: PlannedPunch,
+  punch: PlannedPunch,
 ): Promise<QueuedPunch> {
+  const { id, type, at, workDate, username, photoDigest, refusal } = punch;
   const { photoStore, appInfo } = phone.getApp().device;
   const captureUri = `data:image/jpeg;base64,${buildPhoto(id).toString('base64')}`;
   const member = directReports.find(report => report.username === username);
@@ -84,7 +85,7 @@ async function capturePunch(
     // The preceding "out" may still be in a queue, which would refuse an unconfirmed "in".
     confirmMissedOut: type === 'in',
     deviceModel: appInfo.deviceModel,
-    appVersion: appInfo.appVersion,
+    appVersion: punch.appVersion,
     userName: username,
     projectName: '',
     siteName: SITE.name,

@@ -55,6 +55,7 @@ def _compare_punches(punches_by_id: dict[UUID, Record]) -> Iterator[str]:
             "work_date": punch.work_date.isoformat(),
             "photo_digest": punch.photo_sha256,
             "refusal": punch.reason if punch.refusal_detail else None,
+            "app_version": punch.app_version,
         }
         for punch in Punch.objects.select_related("user", "actor")
     }

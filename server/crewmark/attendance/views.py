@@ -3,7 +3,6 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from django.http import FileResponse
-from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView
@@ -22,6 +21,7 @@ from crewmark.attendance.serializers.punches import (
     PunchSubmissionSerializer,
 )
 from crewmark.attendance.services.punches import PunchSubmission, record_punch
+from crewmark.common.camel_case import MultipartParser
 from crewmark.common.views import serialize_item, validate_body, validate_query
 
 
@@ -29,7 +29,7 @@ from crewmark.common.views import serialize_item, validate_body, validate_query
     get=extend_schema(operation_id="listPunches", parameters=[PunchQuerySerializer])
 )
 class PunchListView(ListAPIView[Punch]):
-    parser_classes = [CamelCaseMultiPartParser]
+    parser_classes = [MultipartParser]
     serializer_class = PunchSerializer
 
     def get_queryset(self) -> QuerySet[Punch]:

@@ -2,14 +2,18 @@
 
 from collections.abc import Iterable, Mapping
 from functools import lru_cache
+from io import BytesIO
 from typing import IO, Any
 
+from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from djangorestframework_camel_case.util import underscoreize
 from rest_framework.exceptions import ParseError
 from rest_framework.negotiation import DefaultContentNegotiation
 from rest_framework.parsers import JSONParser
 from rest_framework.renderers import BaseRenderer, JSONRenderer
 from rest_framework.request import Request
+
+from crewmark.common.errors import IncompleteBodyError
 
 
 @lru_cache(maxsize=1024)
@@ -48,6 +52,16 @@ class JsonParser(JSONParser):
             return underscoreize(super().parse(stream, media_type, parser_context))
         except RecursionError as error:
             raise ParseError("JSON body is nested too deeply") from error
+
+
+class MultipartParser(CamelCaseMultiPartParser):
+    def parse(self, stream: IO[bytes], media_type: str, parser_context: Mapping[str, Any]) -> Any:
+        body = stream.read()
+        content_length = int(parser_context["request"].META["CONTENT_LENGTH"])
+        # Django would parse the part that arrived, and a punch would lose its last fields.
+        if len(body) < content_length:
+            raise IncompleteBodyError(f"received {len(body)} of content_length={content_length}")
+        return super().parse(BytesIO(body), media_type, parser_context)
 
 
 class JsonOnlyNegotiation(DefaultContentNegotiation):

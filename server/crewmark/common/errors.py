@@ -40,6 +40,13 @@ class UnknownCompanyCodeError(ApiError):
     code = "unknown_company_code"
 
 
+class IncompleteBodyError(ApiError):
+    """The connection ended during an upload. The app repeats a punch after a 408, but not a 400."""
+
+    status = HTTPStatus.REQUEST_TIMEOUT
+    code = "incomplete_body"
+
+
 class AlreadyDecidedError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "already_decided"

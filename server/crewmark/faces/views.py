@@ -1,7 +1,6 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -9,13 +8,14 @@ from rest_framework.views import APIView
 
 from crewmark.accounts.authentication import get_caller
 from crewmark.accounts.reporting_chain import get_visible_user
+from crewmark.common.camel_case import MultipartParser
 from crewmark.common.views import validate_body
 from crewmark.faces.serializers import FaceCapturesSerializer, FaceEnrolmentSerializer
 from crewmark.faces.services import delete_enrolment, enrol_face
 
 
 class EnrolFaceView(APIView):
-    parser_classes = [CamelCaseMultiPartParser]
+    parser_classes = [MultipartParser]
 
     @extend_schema(
         operation_id="enrolFace",

@@ -1,7 +1,11 @@
+from io import BytesIO
+
 import pytest
+from django.test.client import BOUNDARY, MULTIPART_CONTENT, encode_multipart
 
 from crewmark.attendance.models import Punch
-from tests.support import get_error, post_punch
+from crewmark.common.camel_case import camelize_keys
+from tests.support import build_punch_fields, create_client, get_error, post_punch
 
 
 @pytest.mark.parametrize(
@@ -31,6 +35,19 @@ def test_invalid_field_is_named_and_stores_nothing(employee, field, value):
 
     assert get_error(response) == (400, "validation_error")
     assert list(response.json()["fields"]) == [field]
+    assert not Punch.objects.exists()
+
+
+def test_interrupted_upload_stores_nothing(employee):
+    fields = camelize_keys(build_punch_fields(employee, offline_queued=True))
+    body = encode_multipart(BOUNDARY, fields)
+    received_part = BytesIO(body[: body.index(b"offlineQueued")])
+
+    response = create_client(employee).generic(
+        "POST", "/api/v1/punches", body, MULTIPART_CONTENT, **{"wsgi.input": received_part}
+    )
+
+    assert get_error(response) == (408, "incomplete_body")
     assert not Punch.objects.exists()
 
 

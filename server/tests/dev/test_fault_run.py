@@ -24,6 +24,7 @@ def list_failed_checks(punch):
         "work_date": str(MONDAY),
         "photo_digest": punch.photo_sha256,
         "refusal": None,
+        "app_version": "",
     }
     expected_day = {"username": punch.user.username, "date": str(MONDAY), "worked_minutes": 0}
     differences = list_differences(punches=[expected_punch], days=[expected_day])
