@@ -3,7 +3,7 @@ from datetime import time
 import pytest
 from aiosmtpd.controller import Controller
 from asgiref.sync import sync_to_async
-from django.db import connections
+from django.db import connections, transaction
 
 from crewmark.companies.models import SmtpSettings
 from tests.factories import CompanyFactory, ProjectFactory, SiteFactory, UserFactory, build_windows
@@ -27,6 +27,14 @@ def set_clock(time_machine):
 
     move_clock("08:00")
     return move_clock
+
+
+@pytest.fixture(scope="module")
+def module_db(django_db_setup, django_db_blocker):
+    """For slow records that a module's tests share. Each `db` test rolls back to a savepoint."""
+    with django_db_blocker.unblock(), transaction.atomic():
+        yield
+        transaction.set_rollback(True)
 
 
 @pytest.fixture

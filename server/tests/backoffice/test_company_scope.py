@@ -1,6 +1,7 @@
 """Each test runs for every registered model, so a new page cannot skip company scoping."""
 
 import pytest
+import time_machine
 from django.forms import ModelChoiceField
 
 from crewmark.accounts.models import User
@@ -16,7 +17,9 @@ from tests.backoffice.support import (
     list_forms,
 )
 from tests.factories import CompanyFactory, ProjectFactory, RoleFactory, SiteFactory, UserFactory
-from tests.support import MONDAY, SUNDAY, count_queries, create_punch
+from tests.support import MONDAY, SUNDAY, build_local_time, count_queries, create_punch
+
+pytestmark = pytest.mark.usefixtures("db", "set_clock", "own_records", "foreign_records")
 
 FOREIGN_NAME = "Rivalco"
 MODELS = list(admin_site._registry)
@@ -55,14 +58,21 @@ def create_records(company, name):
     return {type(record): record for record in records}
 
 
-@pytest.fixture(autouse=True)
-def own_records(company):
-    return create_records(company, "Homeco")
+@pytest.fixture(scope="module")
+def own_records(module_db):
+    with time_machine.travel(build_local_time("08:00"), tick=False):
+        return create_records(CompanyFactory(), "Homeco")
 
 
-@pytest.fixture(autouse=True)
-def foreign_records(company):
-    return create_records(CompanyFactory(name=FOREIGN_NAME), FOREIGN_NAME)
+@pytest.fixture(scope="module")
+def foreign_records(module_db):
+    with time_machine.travel(build_local_time("08:00"), tick=False):
+        return create_records(CompanyFactory(name=FOREIGN_NAME), FOREIGN_NAME)
+
+
+@pytest.fixture
+def company(own_records):
+    return own_records[User].company
 
 
 @for_each_model

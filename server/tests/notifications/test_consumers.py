@@ -8,6 +8,16 @@ from crewmark.accounts.tokens import issue_tokens
 from crewmark.notifications import consumers
 from crewmark.notifications.consumers import CloseCode
 from crewmark.profiles.services import disable_user, reset_password
+from tests.notifications.support import EventSocket
+
+
+@pytest.fixture
+async def anonymous_socket():
+    """Unlike `open_socket`, needs no database, whose flush takes longer than the test."""
+    socket = EventSocket("/ws/events")
+    await socket.connect(EventSocket.RECEIVE_TIMEOUT_SECONDS)
+    yield socket
+    await socket.disconnect()
 
 
 @pytest.mark.parametrize("path", ["/ws/events", "/api/v1/ws/events"])
@@ -20,12 +30,10 @@ async def test_token_with_extra_keys_is_accepted(open_socket, employee, path):
 
 
 @pytest.mark.parametrize("message", ["not json", "[]", "{}", '{"token": 1}', '{"token": "abc"}'])
-async def test_invalid_first_message_closes_socket(open_socket, message):
-    socket = await open_socket()
+async def test_invalid_first_message_closes_socket(anonymous_socket, message):
+    await anonymous_socket.send_to(message)
 
-    await socket.send_to(message)
-
-    assert await socket.receive_close_code() == CloseCode.INVALID_TOKEN
+    assert await anonymous_socket.receive_close_code() == CloseCode.INVALID_TOKEN
 
 
 async def test_refresh_token_is_refused(open_socket, employee):
