@@ -43,6 +43,14 @@ def test_repeat_returns_stored_punch_without_checking_it_again(employee, set_clo
     assert Punch.objects.count() == 1
 
 
+def test_repeat_returns_stored_punch_when_a_new_one_would_be_not_found(employee):
+    stored_punch = post_punch(employee).json()
+
+    response = post_punch(employee, id=stored_punch["id"], site_id=uuid.uuid4())
+
+    assert (response.status_code, response.json()) == (200, stored_punch)
+
+
 def test_repeat_of_refused_punch_returns_same_refusal(employee):
     refusal = post_punch(employee, distance_m=500).json()
 

@@ -21,7 +21,7 @@ from crewmark.attendance.services.days import store_days
 from crewmark.attendance.services.punch_evaluation import evaluate_punch
 from crewmark.audit.models import AuditAction
 from crewmark.audit.services import record_audit_entry
-from crewmark.common.errors import IdConflictError, PermissionDeniedError
+from crewmark.common.errors import ApiError, IdConflictError, PermissionDeniedError
 from crewmark.common.photos import Photo, encode_jpeg
 from crewmark.companies.choices import PunchMethod
 from crewmark.companies.selectors import ProjectSite, get_project_site
@@ -52,17 +52,21 @@ class PunchSubmission:
 
 def record_punch(*, actor: User, submission: PunchSubmission) -> tuple[Punch, bool]:
     """Store `submission` once, whatever its outcome. Return the punch and whether it is new."""
-    if not Punch.objects.filter(id=submission.id).exists():
+    # The primary key detects every repeat. Looking first pays only where it can save image work.
+    if submission.photo is None or not _is_stored(submission):
         try:
             return _create_punch(actor, submission), True
-        except IntegrityError:
-            # The primary key settles simultaneous sends of one id. Any other violation is a bug.
-            if not Punch.objects.filter(id=submission.id).exists():
+        except (ApiError, IntegrityError):
+            if not _is_stored(submission):
                 raise
     punch = select_punches().get(id=submission.id)
     if (punch.actor_id, punch.user_id) != (actor.id, submission.user_id or actor.id):
         raise IdConflictError(f"id={submission.id} belongs to another user's punch")
     return punch, False
+
+
+def _is_stored(submission: PunchSubmission) -> bool:
+    return Punch.objects.filter(id=submission.id).exists()
 
 
 def _create_punch(actor: User, submission: PunchSubmission) -> Punch:
