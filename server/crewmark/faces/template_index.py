@@ -10,7 +10,7 @@ from numpy.typing import NDArray
 from crewmark.faces.matcher import EMBEDDING_SIZE, Embedding
 from crewmark.faces.models import FaceEnrolment
 from crewmark.faces.selectors import list_usable_enrolments
-from crewmark.faces.template_storage import decrypt_template
+from crewmark.faces.template_storage import STORED_DTYPE, decrypt_template
 
 # Rounding error must not make a template nearer than an identical one.
 SQUARED_DISTANCE_TOLERANCE = 1e-5
@@ -53,11 +53,12 @@ def _build_index(
     cached_templates: dict[UUID, Embedding] = {}
     if stale_index:
         cached_templates.update(zip(stale_index.enrolment_ids, stale_index.templates, strict=True))
-    templates_by_id = {}
+    enrolment_ids = []
+    # One buffer, because an array per template would leave the worker megabytes larger.
+    buffer = bytearray()
     for enrolment_id, ciphertext in enrolments.values_list("id", "encrypted_template").iterator():
         template = cached_templates.get(enrolment_id)
-        templates_by_id[enrolment_id] = (
-            decrypt_template(ciphertext) if template is None else template
-        )
-    templates = np.array(list(templates_by_id.values()), dtype=np.float32)
-    return TemplateIndex(checksum, list(templates_by_id), templates.reshape(-1, EMBEDDING_SIZE))
+        enrolment_ids.append(enrolment_id)
+        buffer += (decrypt_template(ciphertext) if template is None else template).tobytes()
+    templates = np.frombuffer(buffer, dtype=STORED_DTYPE).reshape(-1, EMBEDDING_SIZE)
+    return TemplateIndex(checksum, enrolment_ids, templates)
