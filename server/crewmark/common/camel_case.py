@@ -5,6 +5,7 @@ from functools import lru_cache
 from io import BytesIO
 from typing import IO, Any
 
+import orjson
 from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from djangorestframework_camel_case.util import underscoreize
 from rest_framework.exceptions import ParseError
@@ -37,8 +38,11 @@ class JsonRenderer(JSONRenderer):
         data: Any,
         accepted_media_type: str | None = None,
         renderer_context: Mapping[str, Any] | None = None,
-    ) -> Any:
-        return super().render(camelize_keys(data), accepted_media_type, renderer_context)
+    ) -> bytes:
+        if data is None:
+            return b""
+        # Unlike the standard library, orjson encodes UUIDs and times without calling Python code.
+        return orjson.dumps(camelize_keys(data), self.encoder_class().default, orjson.OPT_UTC_Z)
 
 
 class JsonParser(JSONParser):
