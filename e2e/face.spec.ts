@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { getProfile, getToday } from '../src/api/generated';
 import {
   connectApi,
   expect,
+  pressButtons,
   test as base,
   type TestUser,
   updateDevice,
@@ -25,12 +24,6 @@ const test = base.extend({
       }),
     ),
 });
-
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).click();
-  }
-}
 
 async function fetchPunches(user: TestUser) {
   const { client } = await connectApi(user);

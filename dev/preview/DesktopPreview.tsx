@@ -5,7 +5,6 @@ import { AccountControls } from './AccountControls';
 import type { DemoData } from './demoData';
 import { DeviceControls, PermissionControls } from './DeviceControls';
 import { PhoneFrame } from './PhoneFrame';
-import { useSettings } from './settingsStore';
 import type { SettingsStore } from './settingsStore';
 
 function eraseDevice(): void {
@@ -22,7 +21,6 @@ export function DesktopPreview({
   store: SettingsStore;
 }): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
-  const { isOnline } = useSettings(store);
   const getAppWindow = (): Window | null =>
     frameRef.current?.contentWindow ?? null;
 
@@ -41,7 +39,7 @@ export function DesktopPreview({
           onSignIn={credentials => getAppWindow()?.preview.signIn(credentials)}
         />
       </div>
-      <PhoneFrame ref={frameRef} isOnline={isOnline} />
+      <PhoneFrame ref={frameRef} />
       <div className="panel">
         <DeviceControls demo={demo} store={store} />
         <PermissionControls store={store} />

@@ -7,11 +7,10 @@ const MIN_SCALE = 0.6;
 
 interface PhoneFrameProps {
   ref: Ref<HTMLIFrameElement>;
-  isOnline: boolean;
 }
 
 /** Loads this page again in an iframe, so that the app's modals and window size are the phone's. */
-export function PhoneFrame({ ref, isOnline }: PhoneFrameProps): ReactElement {
+export function PhoneFrame({ ref }: PhoneFrameProps): ReactElement {
   const { height } = useWindowDimensions();
   const scale = Math.max(
     MIN_SCALE,
@@ -21,12 +20,7 @@ export function PhoneFrame({ ref, isOnline }: PhoneFrameProps): ReactElement {
     <div className="phone-column">
       <div className="phone" style={{ transform: `scale(${scale})` }}>
         <iframe ref={ref} title="Crewmark" src={window.location.href} />
-        <div className="status-bar" aria-hidden>
-          <span>Preview</span>
-          <span>{isOnline ? 'Online' : 'Offline'}</span>
-        </div>
         <div className="camera-cutout" />
-        <div className="home-indicator" />
       </div>
     </div>
   );

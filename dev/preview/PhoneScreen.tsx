@@ -6,6 +6,7 @@ import { NotificationBanner } from './NotificationBanner';
 import type { CameraPicture } from './previewApi';
 import { useSettings } from './settingsStore';
 import type { SettingsStore } from './settingsStore';
+import { SystemBars } from './SystemBars';
 
 const PICTURE_URLS: Record<CameraPicture, string | null> = {
   astronaut: '/dev/portraits/astronaut-front.jpg',
@@ -17,19 +18,22 @@ const PICTURE_URLS: Record<CameraPicture, string | null> = {
 interface PhoneScreenProps {
   device: FakeDeviceServices;
   store: SettingsStore;
+  hasSystemBars: boolean;
   children: ReactNode;
 }
 
-/** Surrounds the app with what the operating system supplies: the camera's picture and notification banners. */
+/** Surrounds the app with what the operating system supplies: the camera's picture, system bars and notification banners. */
 export function PhoneScreen({
   device,
   store,
+  hasSystemBars,
   children,
 }: PhoneScreenProps): ReactElement {
-  const { cameraPicture } = useSettings(store);
+  const { cameraPicture, isOnline } = useSettings(store);
   return (
     <CameraPictureContext value={PICTURE_URLS[cameraPicture]}>
       {children}
+      {hasSystemBars && <SystemBars isOnline={isOnline} />}
       <NotificationBanner device={device} />
     </CameraPictureContext>
   );

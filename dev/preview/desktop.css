@@ -30,7 +30,6 @@
   flex: none;
   width: 390px;
   height: 844px;
-  overflow: hidden;
   border: 12px solid #080908;
   border-radius: 60px;
   background: #080908;
@@ -42,31 +41,14 @@
   width: 100%;
   height: 100%;
   border: 0;
-}
-.phone div {
-  position: absolute;
-  pointer-events: none;
-}
-.status-bar {
-  inset: 16px 40px auto;
-  display: flex;
-  justify-content: space-between;
-  color: #fff;
-  font: 14px/20px NotoSans-SemiBold;
-  mix-blend-mode: difference;
+  clip-path: inset(0 round 48px);
 }
 .camera-cutout {
+  position: absolute;
   inset: 11px 140px auto;
   height: 30px;
   border-radius: 15px;
   background: #080908;
-}
-.home-indicator {
-  inset: auto 128px 8px;
-  height: 5px;
-  border-radius: 3px;
-  background: #fff;
-  mix-blend-mode: difference;
 }
 
 .panel {

@@ -21,9 +21,45 @@ textarea {
   outline: none;
 }
 
-/* A page cannot set env(safe-area-inset-*), so the frame overrides the padding of the element that reads it. */
-.framed > [style*='safe-area-inset-top'] {
-  padding: 50px 0 28px !important;
+.has-system-bars {
+  --inset-top: 50px;
+  --inset-bottom: 28px;
+}
+@media (max-height: 700px) {
+  .has-system-bars {
+    --inset-top: 24px;
+    --inset-bottom: 20px;
+  }
+}
+/* A page cannot set env(safe-area-inset-*), so this overrides the padding of the element that reads it. */
+.has-system-bars > [style*='safe-area-inset-top'] {
+  padding: var(--inset-top) 0 var(--inset-bottom) !important;
+}
+.status-bar,
+.home-indicator {
+  position: fixed;
+  z-index: 10000;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+.status-bar {
+  inset: 2px 32px auto 40px;
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  height: var(--inset-top);
+  color: #fff;
+  font: 15px NotoSans-SemiBold;
+}
+.status-bar::before {
+  content: attr(data-time);
+  flex: 1;
+}
+.home-indicator {
+  inset: auto 128px 8px;
+  height: 5px;
+  border-radius: 3px;
+  background: #fff;
 }
 
 .cover-image {
@@ -50,7 +86,7 @@ textarea {
 .notification {
   position: fixed;
   z-index: 10000;
-  inset: 8px 8px auto;
+  inset: var(--inset-top, 8px) 8px auto;
   display: flex;
   align-items: center;
   gap: 12px;
@@ -65,9 +101,6 @@ textarea {
     NotoSansBengali-Regular;
   text-align: start;
   cursor: pointer;
-}
-.framed .notification {
-  top: 52px;
 }
 .notification img {
   width: 38px;

@@ -20,6 +20,11 @@ type CreateApp = (deviceServices: DeviceServices) => {
 };
 
 function startApp(createApp: CreateApp, store: SettingsStore): ReactElement {
+  const hasSystemBars =
+    window.frameElement !== null ||
+    new URLSearchParams(window.location.search).has('systemBars');
+  document.body.classList.toggle('has-system-bars', hasSystemBars);
+
   const device = createPreviewDevice(store);
   const { element, signIn } = createApp(device);
   window.preview = {
@@ -34,7 +39,7 @@ function startApp(createApp: CreateApp, store: SettingsStore): ReactElement {
     listScheduledNotifications: device.notifications.listScheduled,
   };
   return (
-    <PhoneScreen device={device} store={store}>
+    <PhoneScreen device={device} store={store} hasSystemBars={hasSystemBars}>
       {element}
     </PhoneScreen>
   );
@@ -47,7 +52,6 @@ export function startPreview(demo: DemoData, createApp: CreateApp): void {
   );
   const desktopMedia = window.matchMedia(DESKTOP_MEDIA_QUERY);
   desktopMedia.addEventListener('change', () => window.location.reload());
-  document.body.classList.toggle('framed', window.frameElement !== null);
   void loadFonts();
 
   const container = document.body.appendChild(document.createElement('div'));

@@ -1,7 +1,13 @@
 import { createAttendanceRequest } from '../../src/api/generated';
-import { connectApi, expect, readPortrait } from '../support';
+import { connectApi, expect, pressButtons, readPortrait } from '../support';
 import { approveRequest, fileLeave, pickDateTime } from '../support/requests';
-import { capture, test } from '../support/screenshots';
+import {
+  capture,
+  captureWithText,
+  test,
+  UNLOADED_STATES,
+} from '../support/screenshots';
+import { enrolDefaultPortrait } from '../support/team';
 
 const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subramanya';
 
@@ -116,9 +122,23 @@ test('crew correction', async ({ createCompany, clock, openApp, t }) => {
   }
   await page.reload();
   await page.getByRole('tab', { name: t('team.title') }).click();
-  await page
-    .getByRole('button', { name: t('timesheet.fix'), exact: true })
-    .click();
+  await expect(
+    page.getByText(t('team.missedOutCount', { count: 3 })),
+  ).toBeVisible();
+  await page.route('**/api/v1/team/missed-outs', route =>
+    route.fulfill({ json: [] }),
+  );
+  await pressButtons(page, t('timesheet.fix'));
+  await captureWithText(
+    page,
+    t('approvals.crew.emptyTitle'),
+    'approvals-crew-empty',
+  );
+
+  await page.unrouteAll();
+  await page.reload();
+  await page.getByRole('tab', { name: t('team.title') }).click();
+  await pressButtons(page, t('timesheet.fix'));
   await pickDateTime(page, t('requests.correction.outAt'), '18:40');
   await page.getByLabel(t('requests.form.reason')).fill('The pour ran late.');
   await capture(page, 'approvals-crew');
@@ -137,10 +157,8 @@ test('crew correction', async ({ createCompany, clock, openApp, t }) => {
 
 test('inbox loading and failure', async ({ company, openApp, t }) => {
   const page = await openApp(company.supervisor);
-  await page.route('**/api/v1/approvals?page=*', () => {});
-  await page.route('**/api/v1/approvals?kind=*', route =>
-    route.fulfill({ status: 500 }),
-  );
+  await page.route('**/api/v1/approvals?page=*', UNLOADED_STATES.loading);
+  await page.route('**/api/v1/approvals?kind=*', UNLOADED_STATES.error);
 
   await page.getByRole('tab', { name: t('approvals.title') }).click();
   await capture(page, 'approvals-loading');
@@ -150,4 +168,39 @@ test('inbox loading and failure', async ({ company, openApp, t }) => {
     page.getByRole('button', { name: t('common.retry') }),
   ).toBeVisible();
   await capture(page, 'approvals-error');
+});
+
+test('a weak face match', async ({ createCompany, openApp, t }) => {
+  const { employee, supervisor } = await createCompany({
+    users: { employee: { role: { punchMethod: 'face' } } },
+  });
+  await enrolDefaultPortrait(supervisor, employee);
+  const api = await connectApi(employee);
+  const punch = await api.sendPunch({
+    method: 'face',
+    photo: readPortrait('astronaut-probe'),
+    locationMocked: true,
+  });
+  const page = await openApp(supervisor);
+  // No portrait in dev/portraits scores between the two thresholds.
+  await page.route(`**/api/v1/punches/${punch.id}`, route =>
+    route.fulfill({
+      json: {
+        ...punch,
+        faceScore: 0.72,
+        reason: 'low_face_score',
+        flags: ['low_face_score'],
+      },
+    }),
+  );
+
+  await page.getByRole('tab', { name: t('approvals.title') }).click();
+  await page
+    .getByRole('button', { name: t('punch.flag.mock_location') })
+    .click();
+  await captureWithText(
+    page,
+    t('approvals.punch.method'),
+    'approvals-weak-face',
+  );
 });

@@ -1,5 +1,5 @@
-import { connectApi, expect, setOnline } from '../support';
-import { capture, test } from '../support/screenshots';
+import { connectApi, expect, setOnline, switchUser } from '../support';
+import { capture, test, UNLOADED_STATES } from '../support/screenshots';
 
 test('sign-in', async ({ company, openApp, t }) => {
   const page = await openApp();
@@ -64,8 +64,8 @@ test('home before the first punch', async ({ demo, openApp, t }) => {
 
 test('home while loading', async ({ company, openApp, t }) => {
   const page = await openApp();
-  await page.route('**/api/v1/me/{today,days*}', () => {});
-  await page.evaluate(user => window.preview.signIn(user), company.employee);
+  await page.route('**/api/v1/me/{today,days*}', UNLOADED_STATES.loading);
+  await switchUser(page, company.employee);
   await expect(page.getByRole('tab', { name: t('home.title') })).toBeVisible();
   await capture(page, 'home-loading');
 });
@@ -89,4 +89,48 @@ test('a missed out', async ({ company, clock, openApp, t }) => {
   await page.getByText(t('timesheet.hoursNotCounted')).click();
   await expect(page.getByText(t('timesheet.missedOutNotice'))).toBeVisible();
   await capture(page, 'timesheet-day-missed-out');
+});
+
+test('home of a supervisor', async ({ demo, openApp, t }) => {
+  const page = await openApp(demo.getUser('d.okafor'));
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await capture(page, 'home-supervisor');
+
+  await page
+    .getByRole('button', { name: t('leave.title'), exact: true })
+    .click();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await capture(page, 'leave-supervisor');
+});
+
+test('home after the last punch', async ({ company, clock, openApp, t }) => {
+  const api = await connectApi(company.employee);
+  await api.sendPunch({ at: clock.getInstant('08:00') });
+  await api.sendPunch({ type: 'out', at: clock.getInstant('12:30') });
+  const page = await openApp(company.employee);
+  await expect(page.getByText(t('home.thisWeek'))).toBeVisible();
+  await capture(page, 'home-checked-out');
+});
+
+test('home without data', async ({ company, openApp, t }) => {
+  const page = await openApp();
+  await page.route('**/api/v1/me/{today,days*}', UNLOADED_STATES.error);
+  await page.route('**/api/v1/me/assignments', route =>
+    route.fulfill({ json: [] }),
+  );
+  await switchUser(page, company.employee);
+  await expect(
+    page.getByRole('button', { name: t('common.retry') }).first(),
+  ).toBeVisible();
+  await capture(page, 'home-error');
+});
+
+test('a render error', async ({ company, openApp, t }) => {
+  const page = await openApp(company.employee);
+  await expect(page.getByText(t('home.thisWeek'))).toBeVisible();
+  // The avatar on Settings calls this method while it renders.
+  await page.evaluate('String.prototype.normalize = undefined');
+  await page.getByRole('button', { name: t('settings.title') }).click();
+  await expect(page.getByText(t('common.crash.title'))).toBeVisible();
+  await capture(page, 'crash');
 });

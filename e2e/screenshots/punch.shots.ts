@@ -1,28 +1,15 @@
-import type { Page } from '@playwright/test';
-
 import {
   buildDailyWindows,
   connectApi,
   expect,
+  pressButtons,
+  readPortrait,
   setDistance,
   setOnline,
   setPermission,
   updateDevice,
 } from '../support';
-import { capture, test } from '../support/screenshots';
-
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).click();
-  }
-}
-
-async function captureWithText(page: Page, text: string, name: string) {
-  await expect(
-    page.getByText(text).filter({ visible: true }).first(),
-  ).toBeVisible();
-  await capture(page, name);
-}
+import { capture, captureWithText, test } from '../support/screenshots';
 
 test('site and location steps', async ({ demo, openApp, t }) => {
   const page = await openApp(demo.getUser('a.rao'));
@@ -139,6 +126,14 @@ test('face punch', async ({ demo, openApp, t }) => {
     'punch-face-failed',
   );
 
+  await pressButtons(page, t('punch.tryAgain'), t('punch.camera.takePhoto'));
+  await pressButtons(page, t('punch.tryAgain'), t('punch.camera.takePhoto'));
+  await captureWithText(
+    page,
+    t('punch.result.useSelfie'),
+    'punch-selfie-offer',
+  );
+
   await setPermission(page, 'camera', 'blocked');
   await pressButtons(page, t('punch.tryAgain'));
   await captureWithText(
@@ -146,6 +141,27 @@ test('face punch', async ({ demo, openApp, t }) => {
     t('punch.permission.camera.title'),
     'punch-camera-blocked',
   );
+});
+
+test('selfie punch out', async ({ createCompany, clock, openApp, t }) => {
+  const { employee } = await createCompany({
+    users: { employee: { role: { punchMethod: 'selfie' } } },
+  });
+  const api = await connectApi(employee);
+  await api.sendPunch({
+    at: clock.getInstant('07:56'),
+    photo: readPortrait('astronaut-probe'),
+  });
+  const page = await openApp(employee);
+  await pressButtons(
+    page,
+    t('common.punchButton.out.label'),
+    t('common.continue'),
+  );
+  await captureWithText(page, t('punch.camera.selfie.title'), 'punch-selfie');
+
+  await pressButtons(page, t('punch.camera.takePhoto'));
+  await captureWithText(page, t('punch.result.method'), 'punch-out-accepted');
 });
 
 test('face not enrolled', async ({ demo, openApp, t }) => {

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { connectApi, expect } from '../support';
 import { pickDateTime } from '../support/requests';
-import { capture, test } from '../support/screenshots';
+import { capture, captureWithText, test } from '../support/screenshots';
 import { openMemberDetail } from '../support/team';
 
 test('corrections and overtime', async ({ company, clock, openApp, t }) => {
@@ -76,4 +78,20 @@ test('correction for a member', async ({ company, clock, openApp, t }) => {
     .click();
   await expect(page.getByText(t('requests.correction.pair'))).toBeVisible();
   await capture(page, 'requests-correction-member');
+});
+
+test('requests of the demo', async ({ demo, openApp, t }) => {
+  const page = await openApp(demo.getUser('a.rao'));
+  await page.getByRole('tab', { name: t('requests.title') }).click();
+  await captureWithText(page, 'Daniel Okafor', 'requests-decided');
+
+  await page.evaluate(
+    refId => window.preview.emitNotificationTap({ refId }),
+    randomUUID(),
+  );
+  await captureWithText(
+    page,
+    t('requests.detail.notFoundTitle'),
+    'requests-not-found',
+  );
 });

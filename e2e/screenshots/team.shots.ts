@@ -1,11 +1,18 @@
 import {
   connectApi,
   expect,
+  pressButtons,
   readPortrait,
   setOnline,
+  switchUser,
   updateDevice,
 } from '../support';
-import { capture, test } from '../support/screenshots';
+import {
+  capture,
+  captureWithText,
+  test,
+  UNLOADED_STATES,
+} from '../support/screenshots';
 import {
   capturePoses,
   enrolDefaultPortrait,
@@ -142,4 +149,51 @@ test('enrol face', async ({ company, openApp, t }) => {
     page.getByRole('button', { name: t('common.done') }),
   ).toBeVisible();
   await capture(page, 'team-enrol-saved');
+});
+
+for (const [state, handleRoute] of Object.entries(UNLOADED_STATES)) {
+  test(`team screens: ${state}`, async ({ company, openApp, t }) => {
+    const page = await openApp();
+    await page.route('**/api/v1/team/board', handleRoute);
+    await switchUser(page, company.supervisor);
+    await openTeamBoard(page, t);
+    await capture(page, `team-board-${state}`);
+
+    await page.unrouteAll();
+    await page.route('**/api/v1/team/members/*', handleRoute);
+    await page.reload();
+    await openTeamBoard(page, t);
+    await page.getByRole('button', { name: 'Asha Rao' }).last().click();
+    await capture(page, `team-member-${state}`);
+
+    await page.unrouteAll();
+    await page.route('**/api/v1/audit-entries?*', handleRoute);
+    await page.reload();
+    await openMemberDetail(page, t, 'Asha Rao');
+    await page.getByRole('button', { name: t('team.audit.title') }).click();
+    await capture(page, `team-audit-trail-${state}`);
+  });
+}
+
+test('a proxy punch pending sync', async ({ company, openApp, t }) => {
+  const page = await openApp(company.supervisor);
+  await openMemberDetail(page, t, 'Asha Rao');
+  await pressButtons(
+    page,
+    t('team.member.proxyPunch'),
+    t('punch.proxy.continue', { count: 1 }),
+  );
+  await setOnline(page, false);
+  await pressButtons(
+    page,
+    t('punch.camera.takePhoto'),
+    t('punch.proxy.confirm', { count: 1 }),
+  );
+  await captureWithText(page, t('common.done'), 'proxy-pending');
+
+  await pressButtons(page, t('common.done'));
+  await capture(page, 'team-member-pending-sync');
+
+  await pressButtons(page, t('common.back'));
+  await capture(page, 'team-board-pending-sync');
 });

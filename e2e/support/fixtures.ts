@@ -22,6 +22,7 @@ import { API_URL, PREVIEW_URL } from './environment';
 import { switchUser, updateDevice } from './preview';
 
 interface Fixtures {
+  appUrl: string;
   language: Language;
   t: TFunction;
   clock: Clock;
@@ -46,6 +47,7 @@ async function saveLanguage(
 }
 
 export const test = base.extend<Fixtures>({
+  appUrl: `${PREVIEW_URL}/dev/?apiUrl=${API_URL}`,
   language: ({ locale }, use) =>
     use(resolveLanguage([locale ?? DEFAULT_LANGUAGE])),
   t: ({ language }, use) => use(createI18n(language).t),
@@ -55,7 +57,7 @@ export const test = base.extend<Fixtures>({
   createCompany: ({ clock }, use) =>
     use(options => loadCompany(clock, options)),
 
-  async openApp({ browser, clock, language }, use) {
+  async openApp({ appUrl, browser, clock, language }, use) {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
@@ -65,7 +67,7 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error));
-      await page.goto(`${PREVIEW_URL}/dev/?apiUrl=${API_URL}`);
+      await page.goto(appUrl);
       await updateDevice(page, settings);
       if (user) {
         await saveLanguage(user, language);

@@ -8,6 +8,7 @@ export { API_URL } from './environment';
 export { test } from './fixtures';
 export { runManagementCommand } from './management';
 export {
+  pressButtons,
   setDistance,
   setOnline,
   setPermission,

@@ -57,3 +57,12 @@ export function switchUser(
     password,
   });
 }
+
+export async function pressButtons(
+  page: Page,
+  ...names: string[]
+): Promise<void> {
+  for (const name of names) {
+    await page.getByRole('button', { name, exact: true }).click();
+  }
+}

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/paths';
 import { type Demo, loadDemo } from './demo';
@@ -20,7 +20,14 @@ const AXE_RULES = [
   'link-name',
 ];
 
+/** The route handler that holds a screen in each state. */
+export const UNLOADED_STATES = {
+  loading: () => {},
+  error: (route: Route) => route.fulfill({ status: 500 }),
+};
+
 export const test = base.extend<object, { demo: Demo }>({
+  appUrl: ({ appUrl }, use) => use(`${appUrl}&systemBars`),
   demo: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, use) => use(await loadDemo()),
@@ -54,4 +61,15 @@ export async function capture(page: Page, name: string): Promise<void> {
       .soft(await listViolations(page), `accessibility of ${fileName}`)
       .toEqual([]);
   }
+}
+
+export async function captureWithText(
+  page: Page,
+  text: string,
+  name: string,
+): Promise<void> {
+  await expect(
+    page.getByText(text).filter({ visible: true }).first(),
+  ).toBeVisible();
+  await capture(page, name);
 }
