@@ -11,6 +11,7 @@ from crewmark.attendance.services.absences import record_absences
 from crewmark.attendance.services.reminders import store_due_reminders
 from crewmark.companies.models import Company
 from crewmark.faces.services import enrol_face
+from crewmark.notifications.models import Notification
 from dev.demo.company import create_demo_company
 from dev.demo.history import record_history
 from dev.demo.photos import read_portrait
@@ -26,6 +27,7 @@ ENROLMENT_DELAY = timedelta(hours=7, minutes=30)
 IN_REMINDER_TIME = time(7, 50)
 OUT_REMINDER_TIME = time(17, 15)
 REMINDER_DAY_COUNT = 7
+UNREAD_DAY_COUNT = 2
 
 
 @transaction.atomic
@@ -47,6 +49,7 @@ def load_demo(*, code: str, history_day_count: int) -> Company:
     _fill_past_dates(timeline)
     _fill_today(timeline)
     record_requests(timeline, ATTENDANCE_REQUESTS)
+    _mark_old_notifications_read(timeline)
     return company
 
 
@@ -68,6 +71,13 @@ def _fill_today(timeline: Timeline) -> None:
     _run_job(timeline, store_due_reminders, timeline.get_instant(0, IN_REMINDER_TIME))
     record_history(timeline, timeline.today, timeline.today)
     record_absences(timeline.company)
+
+
+def _mark_old_notifications_read(timeline: Timeline) -> None:
+    Notification.objects.filter(
+        user__company=timeline.company,
+        created_at__lt=timeline.get_instant(-UNREAD_DAY_COUNT, time()),
+    ).update(read=True)
 
 
 def _run_job(timeline: Timeline, job: Callable[[Company], None], instant: datetime) -> None:

@@ -112,6 +112,15 @@ LEAVE_REQUESTS = [
         start_day=5,
         end_day=5,
     ),
+    *(
+        Leave(username, reason, filed_day=-5, start_day=day, end_day=day + 1, status=status)
+        for username, reason, day, status in [
+            ("l.vega", "Long weekend away.", 11, RequestStatus.APPROVED),
+            ("e.costa", "Driving test.", 13, RequestStatus.APPROVED),
+            ("p.menon", "Visiting my brother.", 15, RequestStatus.APPROVED),
+            ("h.moreau", "Trade fair.", 9, RequestStatus.CANCELLED),
+        ]
+    ),
 ]
 
 ATTENDANCE_REQUESTS: list[PlannedRequest] = [
@@ -138,5 +147,13 @@ ATTENDANCE_REQUESTS: list[PlannedRequest] = [
         filed_day=-3,
         hours=1.5,
         status=RequestStatus.APPROVED,
+    ),
+    *(
+        Overtime(username, reason, filed_day=-3, hours=1, status=status)
+        for username, reason, status in [
+            ("e.costa", "Covered the fresh slab before the rain.", RequestStatus.APPROVED),
+            ("p.menon", "Finished the site survey.", RequestStatus.APPROVED),
+            ("h.moreau", "Client walk-round.", RequestStatus.CANCELLED),
+        ]
     ),
 ]
