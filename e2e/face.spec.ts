@@ -56,6 +56,27 @@ test('a face punch is blocked until the supervisor enrols the user, then accepte
   ]);
 });
 
+test('a face user with no supervisor enrols themselves from the punch flow', async ({
+  createCompany,
+  openApp,
+  t,
+}) => {
+  const { manager } = await createCompany({
+    users: { manager: { role: { isSupervisor: true, punchMethod: 'face' } } },
+  });
+  const page = await openApp(manager);
+
+  await pressButtons(page, 'Punch in', 'Continue', 'Enrol face');
+  await giveConsent(page, t);
+  await capturePoses(page, t);
+  await pressButtons(page, 'Save enrolment', 'Done');
+  await pressButtons(page, 'Continue', 'Take photo', 'Done');
+
+  expect(await fetchPunches(manager)).toMatchObject([
+    { method: 'face', outcome: 'accepted' },
+  ]);
+});
+
 test('a photo of another person fails the face check', async ({
   company,
   openApp,

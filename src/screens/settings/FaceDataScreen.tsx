@@ -1,3 +1,4 @@
+import { useFaceEnrolment } from '../../hooks/useFaceEnrolment';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
@@ -19,7 +20,8 @@ export function FaceDataScreen({
   navigation,
 }: RootScreenProps<'FaceData'>): ReactElement {
   const { t } = useTranslation();
-  const { user, role, company, faceEnrolledAt } = useProfile();
+  const { user, company, faceEnrolledAt } = useProfile();
+  const { isMissing, startEnrolment } = useFaceEnrolment();
   const header = <StackHeader title={t('settings.face.title')} />;
 
   if (!faceEnrolledAt) {
@@ -29,10 +31,17 @@ export function FaceDataScreen({
           icon={ScanFace}
           title={t('faces.notEnrolled')}
           body={t('settings.face.notEnrolledBody', { company: company.name })}
+          action={
+            isMissing && startEnrolment
+              ? { label: t('faces.title'), onPress: startEnrolment }
+              : undefined
+          }
         >
-          {role.punchMethod === 'face' && (
+          {isMissing && (
             <Text color="muted" align="center">
-              {t('settings.face.enrolmentNeeded')}
+              {startEnrolment
+                ? t('faces.ownEnrolmentAdvice')
+                : t('settings.face.enrolmentNeeded')}
             </Text>
           )}
         </EmptyState>

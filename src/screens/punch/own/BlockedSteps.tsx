@@ -1,3 +1,4 @@
+import { useFaceEnrolment } from '../../../hooks/useFaceEnrolment';
 import { useNavigation } from '@react-navigation/native';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import ScanFace from 'lucide-react-native/icons/scan-face';
@@ -48,25 +49,48 @@ export function OutsideWindowStep({
   );
 }
 
+interface NotEnrolledStepProps {
+  header: ReactNode;
+  /** Called as the user's own enrolment opens over the flow. */
+  onEnrolmentStart: () => void;
+}
+
 export function NotEnrolledStep({
   header,
-}: {
-  header: ReactNode;
-}): ReactElement {
+  onEnrolmentStart,
+}: NotEnrolledStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { startEnrolment } = useFaceEnrolment();
+  const closeFlow = (): void => navigation.goBack();
+  const messageProps = {
+    header,
+    icon: ScanFace,
+    tone: 'warning',
+    title: t('punch.refusal.face_not_enrolled.title'),
+  } as const;
 
+  if (!startEnrolment) {
+    return (
+      <MessageScreen
+        {...messageProps}
+        body={t('punch.refusal.face_not_enrolled.advice')}
+        primaryAction={{ label: t('common.done'), onPress: closeFlow }}
+      />
+    );
+  }
   return (
     <MessageScreen
-      header={header}
-      icon={ScanFace}
-      tone="warning"
-      title={t('punch.refusal.face_not_enrolled.title')}
-      body={t('punch.refusal.face_not_enrolled.advice')}
+      {...messageProps}
+      body={t('faces.ownEnrolmentAdvice')}
       primaryAction={{
-        label: t('common.done'),
-        onPress: () => navigation.goBack(),
+        label: t('faces.title'),
+        onPress() {
+          startEnrolment();
+          onEnrolmentStart();
+        },
       }}
+      secondaryAction={{ label: t('common.notNow'), onPress: closeFlow }}
     />
   );
 }

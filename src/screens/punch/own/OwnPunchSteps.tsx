@@ -83,7 +83,9 @@ export function OwnPunchSteps({
         />
       );
     case 'not_enrolled':
-      return <NotEnrolledStep header={header} />;
+      return (
+        <NotEnrolledStep header={header} onEnrolmentStart={flow.showSiteStep} />
+      );
     case 'location':
       return (
         <LocationStep
