@@ -7,13 +7,13 @@ import { getOpenPair, type PunchSubject } from '../punchSubject';
 
 export type CrewMember = DirectReport & PunchSubject;
 
-/** Applies `newPunches` to each direct report, and lists those with no device first. */
+/** Applies `newPunches` to each direct report. */
 export function buildCrew(
   reports: readonly DirectReport[],
   newPunches: readonly QueuedPunch[],
   timezone: string,
 ): CrewMember[] {
-  const crew = reports.map(report => {
+  return reports.map(report => {
     const storedPairs = report.latestPair ? [report.latestPair] : [];
     const pairs = applyQueuedPunches(
       storedPairs,
@@ -25,10 +25,6 @@ export function buildCrew(
       latestPair: pairs.at(-1) ?? null,
     };
   });
-  return [
-    ...crew.filter(member => !member.hasDevice),
-    ...crew.filter(member => member.hasDevice),
-  ];
 }
 
 export function listMemberOptions(
@@ -62,6 +58,22 @@ export function isNextPunchType(
   now: number,
 ): boolean {
   return type === (getOpenPair(member, now) ? 'out' : 'in');
+}
+
+/** Lists members with no device first and, within each group, those who are due a punch of `type`. */
+export function sortCrew(
+  crew: readonly CrewMember[],
+  type: PunchType,
+  now: number,
+): CrewMember[] {
+  return crew
+    .map(member => ({ member, isDue: isNextPunchType(member, type, now) }))
+    .sort(
+      (first, second) =>
+        Number(first.member.hasDevice) - Number(second.member.hasDevice) ||
+        Number(second.isDue) - Number(first.isDue),
+    )
+    .map(({ member }) => member);
 }
 
 /** Suggests "out" if most of `members` are checked in. */

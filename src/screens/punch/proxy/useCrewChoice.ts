@@ -15,6 +15,7 @@ import {
   findMemberOption,
   isNextPunchType,
   listMemberOptions,
+  sortCrew,
   suggestPunchType,
 } from './crew';
 
@@ -64,7 +65,7 @@ export function useCrewChoice(
   // Windows are slow to evaluate for a large crew, and `fix` changes every second.
   const memberStates = useMemo(
     () =>
-      crew.map(member => ({
+      sortCrew(crew, type, now).map(member => ({
         member,
         options: listMemberOptions(member, type, now),
         isTimeAllowed: type === 'out' || isInsideWindow(member, now),
