@@ -125,8 +125,8 @@ test('crew correction', async ({ createCompany, clock, openApp, t }) => {
   await expect(
     page.getByText(t('team.missedOutCount', { count: 3 })),
   ).toBeVisible();
-  await page.route('**/api/v1/team/missed-outs', route =>
-    route.fulfill({ json: [] }),
+  await page.route('**/api/v1/team/missed-outs*', route =>
+    route.fulfill({ json: { results: [], next: null } }),
   );
   await pressButtons(page, t('timesheet.fix'));
   await captureWithText(

@@ -1,3 +1,4 @@
+import { MissedOutAction } from './MissedOutAction';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { countLiveMinutes } from '../../domain/liveDay';
 import { useClockValue, useLocalDate } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { MemberReference } from '../../types/navigation';
-import { LinkButton } from '../controls/LinkButton';
 import { DayCard } from '../display/DayCard';
 import { StatusChip } from '../display/StatusChip';
 import { Text } from '../display/Text';
@@ -56,15 +56,7 @@ export function DaySummaryCard({
             ? joinDetails(duration, t('timesheet.missedOut'))
             : t('timesheet.hoursNotCounted')
         }
-        action={
-          <LinkButton
-            label={t('timesheet.fix')}
-            aria-label={t('timesheet.fixDate', {
-              date: formatter.formatDate(day.date, 'short'),
-            })}
-            onPress={() => navigation.navigate('Correction', routeParams)}
-          />
-        }
+        action={<MissedOutAction {...routeParams} />}
       />
     );
   }

@@ -11,7 +11,6 @@ import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
 import { ListRow } from '../../components/layout/ListRow';
 import { formatAge } from '../../domain/formatAge';
-import { joinDetails } from '../../domain/formatter';
 import { useClockValue } from '../../hooks/useClock';
 import {
   type ApprovalItem,
@@ -57,10 +56,11 @@ export function ApprovalCard({
           padding="none"
           leading={<Avatar name={item.userName} />}
           title={item.userName}
-          subtitle={joinDetails(
-            age,
-            authorName && t('punch.byActor', { name: authorName }),
-          )}
+          subtitle={
+            authorName
+              ? `${age}\n${t('punch.byActor', { name: authorName })}`
+              : age
+          }
           trailing={
             <StatusChip
               {...(item.kind === 'punch'

@@ -1,3 +1,7 @@
+import {
+  buildCorrection,
+  buildPageResponse,
+} from '../../test-support/requestBuilders';
 import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
@@ -9,6 +13,7 @@ import {
   renderApp,
 } from '../../test-support/renderApp';
 
+const MISSED_DATE = '2027-02-26';
 const OPEN_DAY = buildToday({ pairs: [buildPair('08:00')] });
 
 it('counts down to the start of the shift', async () => {
@@ -36,6 +41,31 @@ it('shows an open pair as a missed out after day end while offline', async () =>
 
   expect(screen.getByText('No punch out on Mon 1 Mar')).toBeOnTheScreen();
   expect(screen.getByRole('timer')).toHaveTextContent('0h 00m');
+});
+
+async function createPhoneWithMissedOut() {
+  const phone = await createTestPhone({ today: OPEN_DAY });
+  const missedDay = { ...buildToday(), date: MISSED_DATE, hasMissedOut: true };
+  phone.apiAdapter.setResponse('GET /me/days', { data: [missedDay, OPEN_DAY] });
+  return phone;
+}
+
+it('keeps showing an earlier missed out after the next punch in', async () => {
+  await renderApp(await createPhoneWithMissedOut());
+
+  expect(screen.getByText('No punch out on Fri 26 Feb')).toBeOnTheScreen();
+});
+
+it('hides a missed out that has a pending correction', async () => {
+  const phone = await createPhoneWithMissedOut();
+  phone.apiAdapter.setResponse(
+    'GET /attendance-requests',
+    buildPageResponse(buildCorrection({ date: MISSED_DATE })),
+  );
+
+  await renderApp(phone);
+
+  expect(screen.queryByText(/^No punch out/)).toBeNull();
 });
 
 it('draws from the cache after a restart, before any request returns', async () => {

@@ -1,3 +1,6 @@
+import { EnrolmentBanner } from './EnrolmentBanner';
+import { MissedOutBanner } from '../../components/attendance/MissedOutBanner';
+import { useMissedOutDate } from './useMissedOutDate';
 import { type ReactElement, useEffect } from 'react';
 
 import { SyncBanner } from '../../components/attendance/SyncBanner';
@@ -12,7 +15,6 @@ import { useGetTodayQuery } from '../../store/endpoints/attendance';
 import { useAppDispatch } from '../../store/hooks';
 import { TeamCard } from '../team/board/TeamCard';
 import { HomeHeader } from './HomeHeader';
-import { MissedOutBanner } from './MissedOutBanner';
 import { OwnShortcuts } from './OwnShortcuts';
 import { SiteCard } from './SiteCard';
 import { TodayCard } from './TodayCard';
@@ -22,6 +24,7 @@ export function HomeScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { role } = useProfile();
   const { liveDay, schedule, summary } = useToday();
+  const missedOutDate = useMissedOutDate(liveDay);
   const todayQuery = useGetTodayQuery();
   const { refetch } = todayQuery;
 
@@ -39,7 +42,8 @@ export function HomeScreen(): ReactElement {
       onRefresh={refreshAllData}
     >
       <SyncBanner fallback={<StaleDataBanner query={todayQuery} />} />
-      <MissedOutBanner liveDay={liveDay} />
+      <EnrolmentBanner />
+      {missedOutDate && <MissedOutBanner date={missedOutDate} />}
       {summary || liveDay.latestPair ? (
         <TodayCard
           liveDay={liveDay}

@@ -17,6 +17,8 @@ const HEIGHT = 180;
 const STROKE_WIDTH = 14;
 const RADIUS = (WIDTH - STROKE_WIDTH) / 2;
 const SWEEP_RADIANS = 1.2 * Math.PI;
+// The round line caps draw this as a dot, which marks the first minute.
+const MIN_PROGRESS = 0.001;
 const ARC_PROPS = {
   fill: 'none',
   strokeWidth: STROKE_WIDTH,
@@ -51,10 +53,10 @@ export function HoursGauge({
           d={buildArcPath(1)}
           stroke={colors.surfaceRaised}
         />
-        {progress > 0 && (
+        {pairs.length > 0 && (
           <Path
             {...ARC_PROPS}
-            d={buildArcPath(progress)}
+            d={buildArcPath(Math.max(MIN_PROGRESS, progress))}
             stroke={colors.primary}
           />
         )}

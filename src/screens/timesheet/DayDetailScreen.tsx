@@ -1,3 +1,5 @@
+import { usePendingCorrections } from '../../hooks/usePendingCorrections';
+import { PendingCorrectionBanner } from '../requests/correction/PendingCorrectionBanner';
 import FilePen from 'lucide-react-native/icons/file-pen-line';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
@@ -28,6 +30,7 @@ export function DayDetailScreen({
   const { formatDate } = useFormatter();
   const { user } = useProfile();
   const query = useGetDayQuery({ date, memberId: member?.id });
+  const hasPendingCorrection = usePendingCorrections(member?.id).has(date);
   const openCorrection = (): void =>
     navigation.navigate('Correction', { date, member });
 
@@ -50,8 +53,9 @@ export function DayDetailScreen({
             <DayOverview
               day={day}
               displayName={(member ?? user).displayName}
-              onFixMissedOut={openCorrection}
+              onFixMissedOut={hasPendingCorrection ? undefined : openCorrection}
             />
+            <PendingCorrectionBanner date={date} member={member} />
             {day.pairs.length > 0 && <PairList pairs={day.pairs} />}
             <SectionHeader title={t('timesheet.punches')} isProminent />
             <DayPunches
@@ -65,12 +69,20 @@ export function DayDetailScreen({
       <CardGroup>
         <ListRow
           icon={FilePen}
-          title={t('requests.correction.title')}
+          title={
+            member
+              ? t('team.member.fileCorrection')
+              : t('requests.correction.title')
+          }
           onPress={openCorrection}
         />
         <ListRow
           icon={Timer}
-          title={t('requests.overtime.title')}
+          title={
+            member
+              ? t('team.member.fileOvertime')
+              : t('requests.overtime.title')
+          }
           onPress={() => navigation.navigate('Overtime', { date, member })}
         />
       </CardGroup>

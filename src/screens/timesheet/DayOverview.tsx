@@ -20,7 +20,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 interface DayOverviewProps {
   day: DaySummary;
   displayName: string;
-  onFixMissedOut: () => void;
+  onFixMissedOut?: () => void;
 }
 
 export function DayOverview({
@@ -73,7 +73,12 @@ export function DayOverview({
           tone="warning"
           icon={ClockAlert}
           message={t('timesheet.missedOutNotice')}
-          action={{ label: t('timesheet.fix'), onPress: onFixMissedOut }}
+          action={
+            onFixMissedOut && {
+              label: t('timesheet.fix'),
+              onPress: onFixMissedOut,
+            }
+          }
         />
       )}
     </>

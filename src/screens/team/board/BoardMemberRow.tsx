@@ -14,13 +14,13 @@ import { MemberAvatar } from './MemberAvatar';
 
 interface BoardMemberRowProps {
   member: LiveMember;
-  /** On today's date or an earlier one. */
-  hasMissedOut: boolean;
+  /** The latest work date with a missed out. */
+  missedOutDate: string | undefined;
 }
 
 export function BoardMemberRow({
   member,
-  hasMissedOut,
+  missedOutDate,
 }: BoardMemberRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -31,7 +31,10 @@ export function BoardMemberRow({
   );
   const warnings = joinDetails(
     member.flaggedPunchCount > 0 && t('punch.outcome.flagged'),
-    hasMissedOut && t('timesheet.missedOut'),
+    missedOutDate &&
+      t('timesheet.missedOutOn', {
+        date: formatter.formatDate(missedOutDate, 'dayMonth'),
+      }),
   );
 
   return (

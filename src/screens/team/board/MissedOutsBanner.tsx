@@ -1,3 +1,4 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +33,7 @@ export function MissedOutsBanner({
   return (
     <Banner
       tone="warning"
+      icon={ClockAlert}
       message={t('team.missedOutCount', { count: missedOuts.length })}
       action={{ label: t('timesheet.fix'), onPress: openCorrection }}
     />

@@ -83,7 +83,7 @@ it('marks a member with an uncorrected missed out on an earlier date', async () 
   await openBoard(phone);
 
   expect(screen.getByRole('button', { name: /Mina Das/ })).toHaveTextContent(
-    /No punch out/,
+    /No punch out on 26 Feb/,
   );
 });
 

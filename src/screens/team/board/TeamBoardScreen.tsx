@@ -16,6 +16,7 @@ import { BoardMemberRow } from './BoardMemberRow';
 import {
   countOnSite,
   filterMembers,
+  findMissedOutDate,
   groupBySite,
   NO_FILTER,
 } from './boardSections';
@@ -30,7 +31,6 @@ export function TeamBoardScreen(): ReactElement {
   const { data: missedOuts = [] } = useListMissedOutsQuery();
   const [filter, setFilter] = useState(NO_FILTER);
   const hasMembers = members.length > 0;
-  const missedOutMemberIds = new Set(missedOuts.map(({ userId }) => userId));
   const sections = groupBySite(members)
     .map(group => ({
       key: `site:${group.siteName ?? ''}`,
@@ -83,8 +83,10 @@ export function TeamBoardScreen(): ReactElement {
       renderItem={member => (
         <BoardMemberRow
           member={member}
-          hasMissedOut={
-            member.hasMissedOut || missedOutMemberIds.has(member.id)
+          missedOutDate={
+            member.hasMissedOut
+              ? member.date
+              : findMissedOutDate(missedOuts, member.id)
           }
         />
       )}

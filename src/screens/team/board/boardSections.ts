@@ -1,4 +1,8 @@
-import type { BoardMember, DayStatus } from '../../../api/generated/types.gen';
+import type {
+  BoardMember,
+  DayStatus,
+  MissedOut,
+} from '../../../api/generated/types.gen';
 
 /** Those who need the supervisor's attention come first. */
 const STATUS_ORDER = [
@@ -40,6 +44,14 @@ export function countStatus(
   status: DayStatus | null,
 ): number {
   return members.filter(member => member.status === status).length;
+}
+
+/** `missedOuts` are ordered latest first. */
+export function findMissedOutDate(
+  missedOuts: readonly MissedOut[],
+  memberId: string,
+): string | undefined {
+  return missedOuts.find(({ userId }) => userId === memberId)?.pair.workDate;
 }
 
 export function filterMembers<Member extends BoardMember>(

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import ClockPlus from 'lucide-react-native/icons/clock-plus';
+import Timer from 'lucide-react-native/icons/timer';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactElement } from 'react';
@@ -14,7 +14,7 @@ import { DeleteFaceDataRow } from './DeleteFaceDataRow';
 const REQUEST_FORMS = [
   { routeName: 'ApplyLeave', icon: TreePalm, labelKey: 'fileLeave' },
   { routeName: 'Correction', icon: FilePenLine, labelKey: 'fileCorrection' },
-  { routeName: 'Overtime', icon: ClockPlus, labelKey: 'fileOvertime' },
+  { routeName: 'Overtime', icon: Timer, labelKey: 'fileOvertime' },
 ] as const;
 
 interface MemberActionsSheetProps {
