@@ -13,7 +13,7 @@ from crewmark.attendance.models.day_encoding import (
     encode_pair,
     encode_schedule,
 )
-from crewmark.attendance.rules.day import Day, summarize_day
+from crewmark.attendance.rules.day import Day, is_missed_out_due, summarize_day
 from crewmark.attendance.rules.facts import LeaveFact
 from crewmark.attendance.rules.pairs import Pair
 from crewmark.companies.choices import LeaveType
@@ -109,4 +109,4 @@ class DaySummary(models.Model):
 
     @property
     def has_missed_out(self) -> bool:
-        return self.missed_out_since is not None and self.missed_out_since <= timezone.now()
+        return is_missed_out_due(self.missed_out_since, timezone.now())

@@ -77,6 +77,10 @@ def count_leave_days(day: Day) -> Decimal:
     return Decimal(0 if worked_minutes >= LEAVE_REFUND_WORKED_MINUTES else 1)
 
 
+def is_missed_out_due(missed_out_since: datetime | None, now: datetime) -> bool:
+    return missed_out_since is not None and missed_out_since <= now
+
+
 def is_absence_due(schedule: DaySchedule, now: datetime) -> bool:
     due_at = schedule.compute_absence_due_at()
     return due_at is not None and due_at <= now

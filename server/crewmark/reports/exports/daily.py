@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 
 from django.utils import timezone
 
+from crewmark.attendance.rules.day import is_missed_out_due
 from crewmark.companies.models import Company, Project
 from crewmark.reports.exports.columns import (
     DURATION_COLUMNS,
@@ -65,7 +66,7 @@ def iterate_daily_rows(
             *build_duration_cells(day["counted_minutes"], day["overtime_minutes"]),
             day["leave_type"],
             day["leave_day_count"],
-            int(day["missed_out_since"] is not None and day["missed_out_since"] <= now),
+            int(is_missed_out_due(day["missed_out_since"], now)),
             day["flagged_punch_count"],
         ]
 

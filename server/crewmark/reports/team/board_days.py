@@ -16,7 +16,7 @@ from crewmark.accounts.reporting_chain import select_team_ids
 from crewmark.attendance.choices import PunchOutcome, PunchState
 from crewmark.attendance.models import DaySummary, LeaveRequest, Punch
 from crewmark.attendance.models.day_encoding import decode_pair
-from crewmark.attendance.rules.day import Day
+from crewmark.attendance.rules.day import Day, is_missed_out_due
 from crewmark.attendance.rules.schedule import build_day_schedule
 from crewmark.attendance.rules.work_date import get_candidate_date_range, get_current_date
 from crewmark.companies.models import Company, PunchPolicy
@@ -77,7 +77,7 @@ def load_recorded_days(
 
 def _build_board_day(row: Mapping[str, Any], now: datetime) -> BoardDay:
     day = BoardDay(**{name: row[name] for name in COPIED_COLUMNS}, **(row["site"] or {}))
-    day.has_missed_out = row["missed_out_since"] is not None and row["missed_out_since"] <= now
+    day.has_missed_out = is_missed_out_due(row["missed_out_since"], now)
     last_pair = decode_pair(day.date, row["last_pair"]) if row["last_pair"] else None
     if last_pair and last_pair.is_open_at(now):
         day.punch_state = PunchState.CHECKED_IN
