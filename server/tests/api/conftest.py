@@ -1,13 +1,18 @@
 from types import SimpleNamespace
+from unittest.mock import patch
 
 import pytest
+import time_machine
+from django.test import override_settings
 
-from crewmark.accounts.models import User
 from tests.api.operations import OPERATIONS
-from tests.api.scenario import PASSWORD, create_scenario, hash_password
+from tests.api.scenario import (
+    PUNCHED_AT,
+    SYNCED_AT,
+    create_callers,
+    create_scenario,
+)
 from tests.faces.support import build_embedding
-from tests.factories import ProjectFactory, UserFactory
-from tests.support import update_record
 
 
 @pytest.fixture(params=OPERATIONS, ids=lambda operation: operation.id)
@@ -15,46 +20,39 @@ def operation(request):
     return request.param
 
 
-@pytest.fixture
-def member(company, project, supervisor):
-    return UserFactory(
-        company=company,
-        project=project,
-        supervisor=supervisor,
-        display_name="Asha Rao",
-        role__punch_method="selfie",
-    )
+@pytest.fixture(scope="module", autouse=True)
+def media_root(tmp_path_factory):
+    with override_settings(MEDIA_ROOT=tmp_path_factory.mktemp("media")):
+        yield
+
+
+@pytest.fixture(scope="module")
+def callers(module_db):
+    with time_machine.travel(PUNCHED_AT, tick=False):
+        return create_callers()
 
 
 @pytest.fixture
-def callers(company, project, member, supervisor, manager):
-    """Users by their relation to `member`. The disabled one is at the top of `member`'s chain."""
-    director = UserFactory(company=company, role__is_supervisor=True, status="disabled")
-    update_record(manager, supervisor=director)
-    other_project = ProjectFactory()
-    users = {
-        "disabled": director,
-        "self": member,
-        "colleague": UserFactory(company=company, project=project, supervisor=supervisor),
-        "supervisor": supervisor,
-        "manager": manager,
-        "other_supervisor": UserFactory(
-            company=company, project=project, supervisor=manager, role__is_supervisor=True
-        ),
-        "other_company": UserFactory(
-            company=other_project.company,
-            project=other_project,
-            role__is_supervisor=True,
-            is_administrator=True,
-        ),
-    }
-    User.objects.update(password=hash_password(PASSWORD))
-    return users
+def member(callers):
+    return callers["self"]
 
 
 @pytest.fixture
-def scenario(member, callers, set_clock, monkeypatch):
+def supervisor(callers):
+    return callers["supervisor"]
+
+
+@pytest.fixture(scope="module")
+def module_scenario(callers):
     # Running the face models would take most of each test's time.
     matcher = SimpleNamespace(compute_embedding=lambda image: build_embedding(0))
-    monkeypatch.setattr("crewmark.faces.captures.get_face_matcher", lambda: matcher)
-    return create_scenario(member, set_clock)
+    with (
+        patch("crewmark.faces.captures.get_face_matcher", return_value=matcher),
+        time_machine.travel(SYNCED_AT, tick=False),
+    ):
+        yield create_scenario(callers["self"])
+
+
+@pytest.fixture
+def scenario(module_scenario, db):
+    return module_scenario

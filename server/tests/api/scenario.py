@@ -2,7 +2,7 @@
 
 from contextlib import contextmanager
 from dataclasses import dataclass
-from functools import cache
+from functools import partial
 from uuid import UUID
 
 from django.contrib.auth.hashers import make_password
@@ -14,12 +14,14 @@ from crewmark.accounts.tokens import issue_tokens
 from crewmark.notifications.models import Notification
 from tests.approvals.support import file_leave, file_overtime
 from tests.faces.support import POSES, post_enrolment
+from tests.factories import ProjectFactory, UserFactory
 from tests.notifications.support import notify_decision
 from tests.support import (
     FRIDAY,
     MONDAY,
     THURSDAY,
     TUESDAY,
+    build_local_time,
     build_upload,
     post_punch,
     read_portrait,
@@ -27,8 +29,8 @@ from tests.support import (
 
 PASSWORD = "correct-horse-battery"
 NEW_RECORD_ID = "7d0f3c52-6a41-4b8e-9c27-5e1a9b3d8f60"
-
-hash_password = cache(make_password)
+PUNCHED_AT = build_local_time("08:00", MONDAY)
+SYNCED_AT = build_local_time("08:30", TUESDAY)
 
 
 @dataclass(frozen=True)
@@ -106,12 +108,35 @@ def _build_credentials(user):
     }
 
 
-def create_scenario(member, set_clock):
-    """Leave the clock at 08:30 on Tuesday. Monday's "in" synced late and has no "out"."""
-    punched_at = timezone.now()
-    set_clock("08:30", TUESDAY)
+def create_callers():
+    """Return users by their relation to the member. The disabled one is at the top of the chain."""
+    project, other_project = ProjectFactory.create_batch(2)
+    create_user = partial(
+        UserFactory, company=project.company, project=project, password=make_password(PASSWORD)
+    )
+    create_supervisor = partial(create_user, role__is_supervisor=True)
+    director = create_supervisor(project=None, status="disabled")
+    manager = create_supervisor(supervisor=director)
+    supervisor = create_supervisor(supervisor=manager)
+    return {
+        "disabled": director,
+        "self": create_user(
+            supervisor=supervisor, display_name="Asha Rao", role__punch_method="selfie"
+        ),
+        "colleague": create_user(supervisor=supervisor),
+        "supervisor": supervisor,
+        "manager": manager,
+        "other_supervisor": create_supervisor(supervisor=manager),
+        "other_company": create_supervisor(
+            company=other_project.company, project=other_project, is_administrator=True
+        ),
+    }
+
+
+def create_scenario(member):
+    """Expects the clock at SYNCED_AT. Monday's "in" syncs late and has no "out"."""
     photo = build_upload(read_portrait("hopper-probe"))
-    punch = post_punch(member, at=punched_at, method="selfie", photo=photo, offline_queued=True)
+    punch = post_punch(member, at=PUNCHED_AT, method="selfie", photo=photo, offline_queued=True)
     leave_request = file_leave(member, start=THURSDAY, end=THURSDAY)
     file_overtime(member)
     post_enrolment(member)

@@ -1,39 +1,22 @@
-"""Checks every route and the WebSocket against the table in permissions.txt."""
+"""Checks every route against the table in permissions.txt."""
 
 import re
-from pathlib import Path
 
-from asgiref.sync import sync_to_async
 from django.contrib.admindocs.views import extract_views_from_urlpatterns
 from rest_framework.test import APIClient
 
 from config.urls import api_patterns
 from crewmark.accounts.models import User
-from crewmark.accounts.tokens import issue_tokens
 from crewmark.attendance.models import AttendanceRequest, LeaveRequest, Punch
 from crewmark.faces.models import FaceEnrolment
 from crewmark.notifications.models import Notification
 from tests.api.operations import OPERATIONS
+from tests.api.permission_table import EXPECTED_RESULTS, WEBSOCKET_ROUTE
 from tests.api.scenario import roll_back_changes
-from tests.approvals.support import file_leave
 from tests.factories import UserFactory
-from tests.notifications.support import drain_events
 from tests.support import create_client
 
 PERSON_FILTERS = ["userId", "subjectId"]
-WEBSOCKET_ROUTE = "WS /ws/events"
-
-
-def read_permission_table():
-    lines = Path(__file__).with_name("permissions.txt").read_text().splitlines()
-    header, *rows = (line.split() for line in lines if line and not line.startswith("#"))
-    return {
-        f"{method} {path}": dict(zip(header[2:], cells, strict=True))
-        for method, path, *cells in rows
-    }
-
-
-EXPECTED_RESULTS = read_permission_table()
 
 
 def list_routes(operation):
@@ -98,21 +81,3 @@ def test_route_gives_each_caller_the_expected_access(operation, scenario, caller
         }
 
         assert results == EXPECTED_RESULTS[route], route
-
-
-async def test_websocket_gives_each_caller_the_expected_access(open_socket, callers, member):
-    results, open_sockets = {}, {}
-    for relation, caller in {"signed_out": None, **callers}.items():
-        socket = await open_socket()
-        await socket.send_json_to({"token": issue_tokens(caller).token if caller else ""})
-        output = await socket.receive_output(socket.RECEIVE_TIMEOUT_SECONDS)
-        if "code" in output:
-            results[relation] = str(output["code"])
-        else:
-            open_sockets[relation] = socket
-
-    await sync_to_async(file_leave)(member, actor=member.supervisor)
-
-    for relation, socket in open_sockets.items():
-        results[relation] = "ready+" if await drain_events(socket, callers[relation]) else "ready"
-    assert results == EXPECTED_RESULTS[WEBSOCKET_ROUTE]
