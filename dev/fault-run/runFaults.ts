@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
@@ -30,7 +29,10 @@ const injectors = {
 };
 const stopReason = Promise.race([
   sleep(TIMEOUT_MINUTES * MINUTE_MS, `timeoutMinutes=${TIMEOUT_MINUTES}`),
-  ...['SIGINT', 'SIGTERM'].map(name => once(process, name).then(() => name)),
+  // The listeners stay, because npm repeats a signal and that must not interrupt the cleanup.
+  new Promise<string>(resolve =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  ),
 ]);
 
 async function rejectWhenStopped(): Promise<never> {
