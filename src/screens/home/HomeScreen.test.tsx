@@ -12,6 +12,7 @@ import {
   pressControl,
   renderApp,
 } from '../../test-support/renderApp';
+import * as todayCardModule from './TodayCard';
 
 const MISSED_DATE = '2027-02-26';
 const OPEN_DAY = buildToday({ pairs: [buildPair('08:00')] });
@@ -30,6 +31,19 @@ it('adds each new minute of an open pair to the counter', async () => {
   await advanceTime(MINUTE_MS);
 
   expect(screen.getByRole('timer')).toHaveTextContent('4h 30m');
+});
+
+it('renders a new minute without rendering the card around the counter', async () => {
+  const renderSpy = jest.spyOn(todayCardModule, 'TodayCard');
+  await renderApp(
+    await createTestPhone({ today: OPEN_DAY, clockTime: '12:29' }),
+  );
+  const initialRenderCount = renderSpy.mock.calls.length;
+
+  await advanceTime(MINUTE_MS);
+
+  expect(initialRenderCount).toBeGreaterThan(0);
+  expect(renderSpy).toHaveBeenCalledTimes(initialRenderCount);
 });
 
 it('shows an open pair as a missed out after day end while offline', async () => {
