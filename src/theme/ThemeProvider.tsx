@@ -20,7 +20,6 @@ export interface Theme extends Palette {
   typography: Typography;
 }
 
-// The default value lets an error boundary above the provider render its fallback.
 const ThemeContext = createContext<Theme>({
   ...lightPalette,
   typography: createTypography(DEFAULT_LANGUAGE),

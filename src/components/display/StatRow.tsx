@@ -55,7 +55,7 @@ function StatCell({
 
   const content = (
     <>
-      <Text variant="heading" color={tone} align="center">
+      <Text variant="heading" color={tone} align="center" shouldShrinkToFit>
         {value}
       </Text>
       <Text

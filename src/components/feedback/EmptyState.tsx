@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.xl,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.md,
   },
   action: {
     minWidth: 180,

@@ -1,3 +1,4 @@
+import { ThemeProvider } from '../../theme/ThemeProvider';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,9 @@ export class ErrorBoundary extends Component<
   render(): ReactNode {
     if (this.state.hasError) {
       return (
-        <CrashMessage onRestart={() => this.setState({ hasError: false })} />
+        <ThemeProvider appearance="system">
+          <CrashMessage onRestart={() => this.setState({ hasError: false })} />
+        </ThemeProvider>
       );
     }
     return this.props.children;

@@ -1,3 +1,4 @@
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,15 +30,16 @@ export function HeroMessage({
   children,
 }: HeroMessageProps): ReactElement {
   const { tones } = useTheme();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View aria-live="polite" style={styles.message}>
       <Circle
-        size={116}
+        size={isShortScreen ? 76 : 116}
         outlineColor={`${tones[tone].text}${RING_ALPHA_HEX}`}
         style={styles.ring}
       >
-        <IconCircle icon={icon} tone={tone} size={92} />
+        <IconCircle icon={icon} tone={tone} size={isShortScreen ? 60 : 92} />
       </Circle>
       <Text role="heading" variant="title" align="center">
         {title}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { ListSkeleton } from '../feedback/ListSkeleton';
@@ -31,6 +31,7 @@ interface ListScreenProps<Item> extends ScrollingScreenProps {
   query?: QueryResult<unknown>;
   skeleton?: ReactElement;
   emptyState?: ReactElement;
+  onScroll?: ScrollViewProps['onScroll'];
   onEndReached?: () => unknown;
   isLoadingMore?: boolean;
 }
@@ -49,17 +50,23 @@ export function ListScreen<Item>({
   onRefresh = query?.refetch,
   skeleton = <ListSkeleton isGrouped={isGrouped} />,
   emptyState,
+  onScroll,
   onEndReached,
   isLoadingMore = false,
 }: ListScreenProps<Item>): ReactElement {
   const scrollProps = useScrollProps({ footer, onRefresh });
   const isDataMissing = query !== undefined && query.data === undefined;
+  const entries = isDataMissing ? [] : flattenSections(sections, getItemKey);
 
   return (
     <ScreenFrame header={header} footer={footer}>
       <FlashList
         {...scrollProps}
-        data={isDataMissing ? [] : flattenSections(sections, getItemKey)}
+        contentContainerStyle={[
+          scrollProps.contentContainerStyle,
+          entries.length === 0 && styles.emptyContent,
+        ]}
+        data={entries}
         keyExtractor={entry => entry.key}
         getItemType={entry => entry.type}
         renderItem={({ item: entry }) => (
@@ -70,6 +77,7 @@ export function ListScreen<Item>({
           />
         )}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onScroll={onScroll}
         onEndReached={onEndReached}
         ListHeaderComponent={
           <>
@@ -93,6 +101,7 @@ export function ListScreen<Item>({
 }
 
 const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
   banner: { marginBottom: spacing.md },
   listHeader: { gap: spacing.md, paddingBottom: spacing.md },
 });

@@ -7,6 +7,7 @@ import { BackButton } from './BackButton';
 
 interface StackHeaderProps {
   title?: string;
+  subtitle?: string;
   /** Replaces the back button. */
   leading?: ReactNode;
   action?: ReactNode;
@@ -14,6 +15,7 @@ interface StackHeaderProps {
 
 export function StackHeader({
   title,
+  subtitle,
   leading = <BackButton />,
   action,
 }: StackHeaderProps): ReactElement {
@@ -29,6 +31,11 @@ export function StackHeader({
             numberOfLines={2}
           >
             {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="caption" color="muted" align="center">
+            {subtitle}
           </Text>
         ) : null}
       </View>

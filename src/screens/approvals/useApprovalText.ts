@@ -18,7 +18,7 @@ export function useApprovalText(): ApprovalText {
   return {
     getTitle: item =>
       item.kind === 'punch'
-        ? t(`punch.title.${item.type}`)
+        ? t(`approvals.punch.type.${item.type}`)
         : requestText.getTitle(item),
     getSummary: item =>
       item.kind === 'punch'

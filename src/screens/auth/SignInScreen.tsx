@@ -1,3 +1,4 @@
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import Building from 'lucide-react-native/icons/building-2';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock-keyhole';
@@ -24,14 +25,15 @@ export function SignInScreen(): ReactElement {
   const isSessionExpired = useAppSelector(selectSessionStatus) === 'expired';
   const { form, fieldErrors, formError, isCompanyFound, checkCompanyCode } =
     useSignInForm();
+  const isShortScreen = useIsShortScreen();
   const usernameRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
 
   return (
     <Screen contentStyle={styles.content}>
       <LanguageButton />
-      <View style={styles.welcome}>
-        <Logo />
+      <View style={[styles.welcome, !isShortScreen && styles.welcomeMargin]}>
+        <Logo size={isShortScreen ? 56 : 88} />
         <Text
           role="heading"
           variant="title"
@@ -112,8 +114,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.xs,
-    paddingVertical: spacing.lg,
   },
+  welcomeMargin: { marginVertical: spacing.lg },
   title: { marginTop: spacing.lg },
   button: { marginTop: spacing.sm },
   help: { flexGrow: 1, justifyContent: 'flex-end' },

@@ -149,7 +149,7 @@ it('asks before discarding typed text', async () => {
   await openForm();
 
   await pressControl('Back');
-  await pressControl('Stay');
+  await pressControl('Keep them');
 
   expect(screen.getByDisplayValue('Wedding')).toBeOnTheScreen();
 });

@@ -18,10 +18,6 @@ export function LeaveScreen(): ReactElement {
   const year = Number(useLocalDate().slice(0, 4));
   const balancesQuery = useListLeaveBalancesQuery({ year });
 
-  function openForm(): void {
-    navigation.navigate('ApplyLeave');
-  }
-
   return (
     <RequestListScreen
       category="leave"
@@ -33,7 +29,7 @@ export function LeaveScreen(): ReactElement {
               isCompact
               icon={Plus}
               label={t('leave.apply')}
-              onPress={openForm}
+              onPress={() => navigation.navigate('ApplyLeave')}
             />
           }
         />
@@ -48,7 +44,6 @@ export function LeaveScreen(): ReactElement {
           tone="info"
           title={t('leave.emptyTitle')}
           body={t('leave.emptyBody')}
-          action={{ label: t('leave.form.title'), onPress: openForm }}
         />
       }
     />

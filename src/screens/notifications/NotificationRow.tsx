@@ -1,3 +1,6 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/display/Text';
+import { spacing } from '../../theme/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
@@ -40,20 +43,32 @@ export function NotificationRow({
   const formatter = useFormatter();
   const { messageKey, createdAt, read: isRead } = notification;
   const { title, body } = describeNotification(notification, t, formatter);
-  const subtitle = joinDetails(body, formatter.formatTime(createdAt));
+  const time = formatter.formatTime(createdAt);
 
   return (
     <ListRow
       leading={<IconCircle icon={Bell} {...ICON_PROPS[messageKey]} />}
       title={title}
-      subtitle={subtitle}
-      trailing={!isRead && <Circle size={8} color={colors.primary} />}
+      subtitle={body}
+      trailing={
+        <View style={styles.trailing}>
+          <Text variant="small" color="muted">
+            {time}
+          </Text>
+          {!isRead && <Circle size={8} color={colors.primary} />}
+        </View>
+      }
       aria-label={joinDetails(
         !isRead && t('notifications.unread'),
         title,
-        subtitle,
+        body,
+        time,
       )}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end', gap: spacing.sm },
+});

@@ -1,3 +1,4 @@
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import Building from 'lucide-react-native/icons/building-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +33,7 @@ export function FenceDiagram({ reading }: FenceDiagramProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isShortScreen = useIsShortScreen();
   const distanceM = reading ? computeDistanceM(reading.fix, reading.site) : 0;
   const scale = reading
     ? MAX_DRAWN_DISTANCE /
@@ -76,8 +78,12 @@ export function FenceDiagram({ reading }: FenceDiagramProps): ReactElement {
           />
         )}
       </Svg>
-      <CircleView size={36} color={colors.primary}>
-        <Icon icon={Building} color="onPrimary" />
+      <CircleView size={isShortScreen ? 24 : 36} color={colors.primary}>
+        <Icon
+          icon={Building}
+          size={isShortScreen ? 14 : 20}
+          color="onPrimary"
+        />
       </CircleView>
     </View>
   );
@@ -148,7 +154,11 @@ function Label({
   color: string;
   text: string;
 }): ReactElement {
-  const { fontFamily, fontSize } = useTheme().typography.captionStrong;
+  const { typography } = useTheme();
+  // A short screen scales the view box down, and its text with it.
+  const { fontFamily, fontSize } = useIsShortScreen()
+    ? typography.figure
+    : typography.captionStrong;
   return (
     <SvgText
       x={x}

@@ -22,12 +22,14 @@ export function RequestsScreen(): ReactElement {
         <CardGroup>
           <ListRow
             icon={FilePenLine}
+            tone="success"
             title={t('requests.correction.title')}
             subtitle={t('requests.correction.description')}
             onPress={() => navigation.navigate('Correction')}
           />
           <ListRow
             icon={Timer}
+            tone="success"
             title={t('requests.overtime.title')}
             subtitle={t('requests.overtime.description')}
             onPress={() => navigation.navigate('Overtime')}

@@ -48,7 +48,11 @@ export function PunchDetailScreen({
       return (
         <Button
           variant="secondary"
-          label={t('requests.correction.title')}
+          label={
+            member
+              ? t('team.member.fileCorrection')
+              : t('requests.correction.title')
+          }
           onPress={() =>
             navigation.navigate('Correction', { date: punch.workDate, member })
           }

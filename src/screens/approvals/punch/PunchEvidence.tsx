@@ -27,7 +27,7 @@ export function PunchEvidence({ punch }: { punch: Punch }): ReactElement {
       <View style={styles.row}>
         <View style={styles.text}>
           <Text variant="heading">{formatDateTime(punch.at)}</Text>
-          <Text color="muted">
+          <Text color="warning">
             {joinDetails(...punch.flags.map(flag => getFlagLabel(flag, t)))}
           </Text>
         </View>

@@ -1,3 +1,4 @@
+import { radii, spacing } from '../../../theme/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +16,7 @@ import type { Tone } from '../../../theme/palettes';
 import { PunchNotices } from './PunchNotices';
 import { usePunchFacts } from './usePunchFacts';
 
-const PHOTO_HEIGHT = 268;
+const PHOTO_HEIGHT = 244;
 const OUTCOME_TONES: Record<PunchOutcome, Tone> = {
   accepted: 'success',
   flagged: 'warning',
@@ -84,7 +85,11 @@ export function PunchOverview({ punch }: { punch: Punch }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  photoFrame: { alignItems: 'center' },
+  photoFrame: { alignItems: 'center', padding: spacing.md },
   // A portrait frame, because cropping would hide the face or the site behind it.
-  photo: { height: PHOTO_HEIGHT, aspectRatio: 3 / 4 },
+  photo: {
+    height: PHOTO_HEIGHT,
+    aspectRatio: 3 / 4,
+    borderRadius: radii.input,
+  },
 });

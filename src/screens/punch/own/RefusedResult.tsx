@@ -50,6 +50,10 @@ export function RefusedResult({
     now => isFaceFailure(punch) && hasRepeatedFaceFailures(attempts, now),
   );
 
+  const fallbackAdvice = role.selfieFallback
+    ? t('punch.result.selfieOffer')
+    : t('punch.result.askSupervisor');
+
   /** The first action is the main one. */
   function listActions(): LabelledAction[] {
     const done = {
@@ -111,11 +115,7 @@ export function RefusedResult({
         icon={isFaceFailure(punch) ? ScanFace : X}
         tone="danger"
         title={getRefusalTitle(code, t)}
-        body={
-          isFaceExhausted && !role.selfieFallback
-            ? t('punch.result.askSupervisor')
-            : getRefusalAdvice(code, t)
-        }
+        body={isFaceExhausted ? fallbackAdvice : getRefusalAdvice(code, t)}
       />
     </Screen>
   );

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme/tokens';
 import {
   type NavigationAction,
   StackActions,
@@ -70,18 +72,20 @@ export function CrewResultStep({
         </>
       }
     >
-      <HeroMessage
-        icon={isComplete ? Check : TriangleAlert}
-        tone={isComplete && !isPending ? 'success' : 'warning'}
-        title={
-          isComplete
-            ? t('punch.proxy.recorded', { count: recordedCount })
-            : t('punch.proxy.partlyRecorded', {
-                number: recordedCount,
-                total: punches.length,
-              })
-        }
-      />
+      <View style={styles.hero}>
+        <HeroMessage
+          icon={isComplete ? Check : TriangleAlert}
+          tone={isComplete && !isPending ? 'success' : 'warning'}
+          title={
+            isComplete
+              ? t('punch.proxy.recorded', { count: recordedCount })
+              : t('punch.proxy.partlyRecorded', {
+                  number: recordedCount,
+                  total: punches.length,
+                })
+          }
+        />
+      </View>
       {isPending && (
         <Banner
           tone="warning"
@@ -109,3 +113,5 @@ export function CrewResultStep({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hero: { paddingVertical: spacing.md } });

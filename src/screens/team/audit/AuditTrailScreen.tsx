@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { getPagedListProps } from '../../../components/query/getPagedListProps';
 import { ListScreen } from '../../../components/screen/ListScreen';
 import { StackHeader } from '../../../components/screen/StackHeader';
@@ -21,8 +20,12 @@ export function AuditTrailScreen({
   return (
     <ListScreen
       {...getPagedListProps(query)}
-      header={<StackHeader title={t('team.audit.title')} />}
-      listHeader={<SectionHeader isProminent title={member.displayName} />}
+      header={
+        <StackHeader
+          title={t('team.audit.title')}
+          subtitle={member.displayName}
+        />
+      }
       isGrouped
       getItemKey={entry => entry.id}
       renderItem={entry => <AuditEntryRow entry={entry} />}

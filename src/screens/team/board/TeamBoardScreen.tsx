@@ -1,3 +1,5 @@
+import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -77,6 +79,12 @@ export function TeamBoardScreen(): ReactElement {
         )
       }
       query={query}
+      skeleton={
+        <>
+          <CardSkeleton />
+          <ListSkeleton isGrouped />
+        </>
+      }
       sections={sections}
       isGrouped
       getItemKey={member => member.id}

@@ -27,11 +27,11 @@ function applyPunches(
   return buildLiveMembers([member], queuedPunches, Date.parse(now))[0];
 }
 
-it('checks a member in at the site of a queued in, and keeps their status', () => {
+it('checks a member in at the site of a queued in, and clears their absence', () => {
   expect(applyPunches(ABSENT_MEMBER, [{ siteName: 'Yard' }])).toMatchObject({
     punchState: 'checked_in',
     siteName: 'Yard',
-    status: 'absent',
+    status: null,
     isPendingSync: true,
   });
 });

@@ -7,7 +7,7 @@ export interface LiveMember extends BoardMember {
   isPendingSync: boolean;
 }
 
-/** `punches` are oldest first. They change `punchState`, and never `status`, which only the server derives. */
+/** `punches` are oldest first. Only the server derives `status`, so they can clear an absence but set no other. */
 export function buildLiveMembers(
   members: readonly BoardMember[],
   punches: readonly QueuedPunch[],
@@ -52,6 +52,7 @@ function applyPunch(member: BoardMember, punch: QueuedPunch): BoardMember {
   const isIn = punch.type === 'in';
   return {
     ...member,
+    status: member.status === 'absent' ? null : member.status,
     siteId: punch.siteId,
     siteName: punch.siteName,
     punchState: isIn ? 'checked_in' : 'checked_out',

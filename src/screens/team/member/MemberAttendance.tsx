@@ -1,3 +1,5 @@
+import { useAppSelector } from '../../../store/hooks';
+import { selectPendingPunches } from '../../../store/punchQueueSlice';
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -23,6 +25,9 @@ import { MemberActionsSheet } from './MemberActionsSheet';
 import { MemberOverview } from './MemberOverview';
 import { MemberToday } from './MemberToday';
 
+// The scroll offset past which the overview's name is out of view.
+const NAME_OFFSET = 120;
+
 interface MemberAttendanceProps {
   member: TeamMember;
   onRefresh: () => unknown;
@@ -38,14 +43,24 @@ export function MemberAttendance({
   const localDate = useLocalDate();
   const [month, setMonth] = useState(() => getPeriod(localDate, 'month'));
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const daysQuery = useListDaysQuery({ ...month, memberId: member.id });
   const reference = { id: member.id, displayName: member.displayName };
+  // Until a queued punch syncs, the server's summary of its date would contradict it.
+  const isPendingSync = useAppSelector(selectPendingPunches).some(
+    ({ userId, workDate }) =>
+      userId === member.id && workDate === member.today.date,
+  );
+  const days = listTimesheetDays(daysQuery.currentData ?? [], localDate).filter(
+    day => !isPendingSync || day.date !== member.today.date,
+  );
 
   return (
     <>
       <ListScreen
         header={
           <StackHeader
+            title={isNameHidden ? member.displayName : undefined}
             action={
               <IconButton
                 icon={Ellipsis}
@@ -57,11 +72,7 @@ export function MemberAttendance({
         }
         listHeader={
           <>
-            <MemberOverview
-              member={member}
-              isDirectReport={member.isDirectReport}
-              today={member.today}
-            />
+            <MemberOverview member={member} isPendingSync={isPendingSync} />
             <MemberToday member={reference} today={member.today} />
             <CardGroup>
               <ListRow
@@ -78,7 +89,10 @@ export function MemberAttendance({
         }
         query={{ ...daysQuery, data: daysQuery.currentData }}
         onRefresh={() => Promise.all([onRefresh(), daysQuery.refetch()])}
-        items={listTimesheetDays(daysQuery.currentData ?? [], localDate)}
+        onScroll={({ nativeEvent }) =>
+          setIsNameHidden(nativeEvent.contentOffset.y > NAME_OFFSET)
+        }
+        items={days}
         getItemKey={day => day.date}
         renderItem={day => <DaySummaryCard day={day} member={reference} />}
         emptyState={

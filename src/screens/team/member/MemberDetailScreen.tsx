@@ -1,3 +1,4 @@
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +53,12 @@ export function MemberDetailScreen({
       >
         <QueryFallback
           query={query}
-          skeleton={<CardSkeleton bodyHeight={160} />}
+          skeleton={
+            <>
+              <CardSkeleton bodyHeight={160} />
+              <ListSkeleton rowCount={4} />
+            </>
+          }
         />
       </Screen>
     );

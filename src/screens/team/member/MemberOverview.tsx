@@ -5,13 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type {
-  DaySummary,
-  DirectReport,
-} from '../../../api/generated/types.gen';
+import type { TeamMember } from '../../../api/generated/types.gen';
 import { DayStatusChip } from '../../../components/attendance/DayStatusChip';
 import { Button } from '../../../components/controls/Button';
-import { ButtonRow } from '../../../components/controls/ButtonRow';
 import { Avatar } from '../../../components/display/Avatar';
 import { StatusChip } from '../../../components/display/StatusChip';
 import { Text } from '../../../components/display/Text';
@@ -20,15 +16,13 @@ import { spacing } from '../../../theme/tokens';
 import { ProxyPunchButton } from './ProxyPunchButton';
 
 interface MemberOverviewProps {
-  member: DirectReport;
-  isDirectReport: boolean;
-  today?: DaySummary;
+  member: TeamMember;
+  isPendingSync: boolean;
 }
 
 export function MemberOverview({
   member,
-  isDirectReport,
-  today,
+  isPendingSync,
 }: MemberOverviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -47,10 +41,14 @@ export function MemberOverview({
           </Text>
         ) : null}
       </View>
-      <MemberChips member={member} today={today} />
+      <MemberChips member={member} isPendingSync={isPendingSync} />
       {member.status === 'active' && (
-        <ButtonRow>
-          {isDirectReport && <ProxyPunchButton memberId={member.id} />}
+        <View style={styles.actions}>
+          {member.isDirectReport && (
+            <View style={styles.action}>
+              <ProxyPunchButton memberId={member.id} />
+            </View>
+          )}
           <Button
             variant="secondary"
             icon={ScanFace}
@@ -58,8 +56,9 @@ export function MemberOverview({
             onPress={() =>
               navigation.navigate('EnrolFace', { memberId: member.id })
             }
+            style={styles.action}
           />
-        </ButtonRow>
+        </View>
       )}
     </>
   );
@@ -67,8 +66,8 @@ export function MemberOverview({
 
 function MemberChips({
   member,
-  today,
-}: Pick<MemberOverviewProps, 'member' | 'today'>): ReactElement {
+  isPendingSync,
+}: MemberOverviewProps): ReactElement {
   const { t } = useTranslation();
   const isEnrolled = member.faceEnrolledAt !== null;
 
@@ -81,7 +80,11 @@ function MemberChips({
   }
   return (
     <View style={styles.chips}>
-      {today && <DayStatusChip day={today} />}
+      {isPendingSync ? (
+        <StatusChip tone="warning" label={t('sync.pending')} />
+      ) : (
+        <DayStatusChip day={member.today} />
+      )}
       {!member.hasDevice && (
         <StatusChip
           tone="neutral"
@@ -109,6 +112,8 @@ function MemberChips({
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
