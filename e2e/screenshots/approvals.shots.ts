@@ -7,7 +7,6 @@ import {
   test,
   UNLOADED_STATES,
 } from '../support/screenshots';
-import { enrolDefaultPortrait } from '../support/team';
 
 const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subramanya';
 
@@ -99,7 +98,7 @@ test('inbox and reviews', async ({ createCompany, clock, openApp, t }) => {
     .fill('This is not Luis.');
   await confirmButton.click();
   await expect(
-    page.getByRole('button', { name: t('requests.correction.title') }),
+    page.getByRole('button', { name: t('team.member.fileCorrection') }),
   ).toBeVisible();
   await capture(page, 'approvals-rejected-punch');
 });
@@ -170,34 +169,30 @@ test('inbox loading and failure', async ({ company, openApp, t }) => {
   await capture(page, 'approvals-error');
 });
 
-test('a weak face match', async ({ createCompany, openApp, t }) => {
-  const { employee, supervisor } = await createCompany({
-    users: { employee: { role: { punchMethod: 'face' } } },
+test('flagged punches of the demo', async ({ demo, openApp, t }) => {
+  const page = await openApp(demo.getUser('d.okafor'));
+  const weakMatchCard = page.getByRole('button', {
+    name: t('punch.flag.low_face_score'),
   });
-  await enrolDefaultPortrait(supervisor, employee);
-  const api = await connectApi(employee);
-  const punch = await api.sendPunch({
-    method: 'face',
-    photo: readPortrait('astronaut-probe'),
-    locationMocked: true,
-  });
-  const page = await openApp(supervisor);
-  // No portrait in dev/portraits scores between the two thresholds.
-  await page.route(`**/api/v1/punches/${punch.id}`, route =>
-    route.fulfill({
-      json: {
-        ...punch,
-        faceScore: 0.72,
-        reason: 'low_face_score',
-        flags: ['low_face_score'],
-      },
-    }),
+  await page.getByRole('tab', { name: t('approvals.title') }).click();
+  await page.getByRole('radio', { name: t('approvals.filter.punch') }).click();
+  await pressButtons(page, t('approvals.delayed.acceptAll'));
+  await captureWithText(
+    page,
+    t('approvals.delayed.body'),
+    'approvals-accept-delayed',
   );
 
-  await page.getByRole('tab', { name: t('approvals.title') }).click();
+  await pressButtons(page, t('common.cancel'));
   await page
-    .getByRole('button', { name: t('punch.flag.mock_location') })
-    .click();
+    .getByRole('button', { name: t('approvals.delayed.acceptAll') })
+    .first()
+    .hover();
+  // The list mounts a card only when it is near the viewport.
+  await expect(async () => {
+    await page.mouse.wheel(0, 200);
+    await weakMatchCard.click({ timeout: 1000 });
+  }).toPass({ timeout: 30_000 });
   await captureWithText(
     page,
     t('approvals.punch.method'),

@@ -1,5 +1,10 @@
 import { connectApi, expect, setOnline, switchUser } from '../support';
-import { capture, test, UNLOADED_STATES } from '../support/screenshots';
+import {
+  capture,
+  captureWithText,
+  test,
+  UNLOADED_STATES,
+} from '../support/screenshots';
 
 test('sign-in', async ({ company, openApp, t }) => {
   const page = await openApp();
@@ -133,4 +138,17 @@ test('a render error', async ({ company, openApp, t }) => {
   await page.getByRole('button', { name: t('settings.title') }).click();
   await expect(page.getByText(t('common.crash.title'))).toBeVisible();
   await capture(page, 'crash');
+});
+
+test('profile failure and session expiry', async ({ company, openApp, t }) => {
+  const page = await openApp();
+  await page.route('**/api/v1/me', UNLOADED_STATES.error);
+  await switchUser(page, company.employee);
+  await captureWithText(page, t('auth.signOut'), 'auth-profile-error');
+
+  await page.route('**/api/v1/{me,auth/refresh}', route =>
+    route.fulfill({ status: 401, json: { code: 'invalid_token', detail: '' } }),
+  );
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await captureWithText(page, t('auth.sessionExpired'), 'auth-session-expired');
 });

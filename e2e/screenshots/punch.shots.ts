@@ -97,7 +97,7 @@ test('results and sync', async ({ company, openApp, t }) => {
   await setOnline(page, true);
   await captureWithText(
     page,
-    t('punch.refusal.unknown.title'),
+    t('punch.refusal.not_found.title'),
     'sync-rejected',
   );
 
@@ -162,10 +162,25 @@ test('selfie punch out', async ({ createCompany, clock, openApp, t }) => {
 
   await pressButtons(page, t('punch.camera.takePhoto'));
   await captureWithText(page, t('punch.result.method'), 'punch-out-accepted');
+
+  await updateDevice(page, { cameraPicture: 'unavailable' });
+  await pressButtons(
+    page,
+    t('common.done'),
+    t('common.punchButton.in.label'),
+    t('common.continue'),
+  );
+  await captureWithText(
+    page,
+    t('punch.camera.failedTitle'),
+    'punch-camera-failed',
+  );
 });
 
 test('face not enrolled', async ({ demo, openApp, t }) => {
   const page = await openApp(demo.getUser('g.holm'));
+  await captureWithText(page, t('home.thisWeek'), 'home-not-enrolled');
+
   await pressButtons(
     page,
     t('common.punchButton.in.label'),
@@ -176,6 +191,25 @@ test('face not enrolled', async ({ demo, openApp, t }) => {
     t('punch.refusal.face_not_enrolled.title'),
     'punch-not-enrolled',
   );
+});
+
+test('face not enrolled, with no supervisor', async ({
+  createCompany,
+  openApp,
+  t,
+}) => {
+  const { manager } = await createCompany({
+    users: { manager: { role: { isSupervisor: true, punchMethod: 'face' } } },
+  });
+  const page = await openApp(manager);
+  await captureWithText(page, t('home.firstIn'), 'home-own-enrolment');
+
+  await pressButtons(
+    page,
+    t('common.punchButton.in.label'),
+    t('common.continue'),
+  );
+  await captureWithText(page, t('common.notNow'), 'punch-own-enrolment');
 });
 
 test('outside the window', async ({ createCompany, openApp, t }) => {

@@ -197,3 +197,17 @@ test('a proxy punch pending sync', async ({ company, openApp, t }) => {
   await pressButtons(page, t('common.back'));
   await capture(page, 'team-board-pending-sync');
 });
+
+test('a member who has left the team', async ({ company, openApp, t }) => {
+  const page = await openApp(company.supervisor);
+  await page.route('**/api/v1/team/members/*', route =>
+    route.fulfill({ status: 404, json: { code: 'not_found', detail: '' } }),
+  );
+  await openTeamBoard(page, t);
+  await page.getByRole('button', { name: 'Asha Rao' }).last().click();
+  await captureWithText(
+    page,
+    t('team.member.notFoundTitle'),
+    'team-member-not-found',
+  );
+});
