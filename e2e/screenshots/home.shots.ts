@@ -133,9 +133,9 @@ test('home without data', async ({ company, openApp, t }) => {
 test('a render error', async ({ company, openApp, t }) => {
   const page = await openApp(company.employee);
   await expect(page.getByText(t('home.thisWeek'))).toBeVisible();
-  // The avatar on Settings calls this method while it renders.
+  // The avatar calls this method, and a new colour scheme renders it again.
   await page.evaluate('String.prototype.normalize = undefined');
-  await page.getByRole('button', { name: t('settings.title') }).click();
+  await page.emulateMedia({ colorScheme: 'dark' });
   await expect(page.getByText(t('common.crash.title'))).toBeVisible();
   await capture(page, 'crash');
 });

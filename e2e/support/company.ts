@@ -13,9 +13,10 @@ export interface TestUser extends Credentials {
 }
 
 export type TestCompany<Username extends string = never> = Record<
-  Username | 'employee' | 'supervisor' | 'manager',
+  'employee' | 'supervisor' | 'manager',
   TestUser
->;
+> &
+  Record<Username, TestUser>;
 
 export function generateCompanyCode(): string {
   return randomBytes(5).toString('hex').toUpperCase();
