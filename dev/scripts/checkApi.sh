@@ -7,7 +7,7 @@ mkdir -p "$output_directory"
 
 poetry -C server run python manage.py spectacular --validate --fail-on-warn \
   --file "$output_directory/openapi.yaml"
-openapi-ts --silent --output "$output_directory/generated"
+API_CLIENT_DIRECTORY="$output_directory/generated" openapi-ts --silent
 
 if ! diff -u server/openapi.yaml "$output_directory/openapi.yaml" ||
   ! diff -ru src/api/generated "$output_directory/generated"; then
