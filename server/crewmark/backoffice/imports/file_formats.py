@@ -9,8 +9,6 @@ from io import BytesIO, StringIO
 from typing import Any
 from zipfile import ZipFile
 
-from openpyxl import load_workbook
-
 from crewmark.backoffice.imports.errors import ImportRefusedError
 
 MEGABYTE = 1024 * 1024
@@ -80,6 +78,9 @@ def _list_worksheets(content: bytes) -> list[Sheet]:
             f"The workbook holds more than {MAX_UNCOMPRESSED_BYTES // MEGABYTE} MB of data. "
             "Copy the rows to import into a new workbook."
         )
+    # Imported on first use, as it adds 4 MB to every web worker.
+    from openpyxl import load_workbook
+
     # openpyxl warns about formatting that it would not be able to save again.
     with _refuse_damaged_workbook(), warnings.catch_warnings(action="ignore"):
         workbook = load_workbook(BytesIO(content), read_only=True, data_only=True)

@@ -3,10 +3,6 @@
 from collections.abc import Sequence
 from io import BytesIO
 
-from openpyxl import Workbook
-from openpyxl.styles import Font
-from openpyxl.styles.numbers import FORMAT_DATE_YYYYMMDD2, FORMAT_TEXT
-
 from crewmark.backoffice.imports.cells import parse_date
 from crewmark.backoffice.imports.header import Column
 
@@ -14,6 +10,11 @@ COLUMN_WIDTH = 22
 
 
 def build_xlsx_template(columns: Sequence[Column]) -> bytes:
+    # Imported on first use, as it adds 4 MB to every web worker.
+    from openpyxl import Workbook
+    from openpyxl.styles import Font
+    from openpyxl.styles.numbers import FORMAT_DATE_YYYYMMDD2, FORMAT_TEXT
+
     workbook = Workbook()
     worksheet = workbook.active
     for column_number, column in enumerate(columns, start=1):
