@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.attendance.support import correct_monday
+from tests.approvals.support import post_json
+from tests.attendance.support import correct_monday, post_selfie
 from tests.support import MONDAY, TUESDAY, create_client, create_punch
 
 
@@ -36,6 +37,16 @@ def test_today_lists_punches_in_time_order_with_refused_ones(employee):
     punches = get_today(employee)["punches"]
 
     assert [punch["outcome"] for punch in punches] == ["rejected", "accepted"]
+
+
+def test_today_shows_a_punch_as_its_detail_route_does(employee, supervisor, manager):
+    punch_id = post_selfie(employee, actor=supervisor).json()["id"]
+    post_json(manager, f"/punches/{punch_id}/review", decision="approved")
+
+    [punch] = get_today(employee)["punches"]
+
+    assert punch["reviewedByName"] == manager.display_name
+    assert punch == create_client(employee).get(f"/api/v1/punches/{punch_id}").json()
 
 
 def test_earlier_missed_out_is_reported_until_corrected(employee, set_clock):
