@@ -3,11 +3,12 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Func, Q, QuerySet
 from django.db.models.expressions import RawSQL
 
 from crewmark.accounts.models import User
 from crewmark.common.errors import NotFoundError
+from crewmark.common.sql import EqualsAny
 
 # The ORM has no recursive queries. UNION drops repeated rows, so even a cycle would terminate.
 # A row is a whole level: with one per member, PostgreSQL expects a huge team and scans all users.
@@ -36,8 +37,13 @@ def select_team_ids(supervisor: User) -> RawSQL:
     return RawSQL(TEAM_IDS_SQL, [root_id])
 
 
+def build_team_condition(user_field: str, supervisor: User) -> EqualsAny:
+    """Match a team by index. With `__in`, PostgreSQL scans a table that has a row per user."""
+    return EqualsAny(user_field, Func(select_team_ids(supervisor), function="ARRAY"))
+
+
 def list_team(supervisor: User) -> QuerySet[User]:
-    return User.objects.filter(id__in=select_team_ids(supervisor))
+    return User.objects.filter(build_team_condition("id", supervisor))
 
 
 def list_visible_users(viewer: User) -> QuerySet[User]:

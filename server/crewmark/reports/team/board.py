@@ -10,7 +10,7 @@ from django.utils import timezone
 
 from crewmark.accounts.choices import UserStatus
 from crewmark.accounts.models import Assignment, User
-from crewmark.accounts.reporting_chain import list_team, select_team_ids
+from crewmark.accounts.reporting_chain import build_team_condition, list_team
 from crewmark.reports.team.board_days import BoardDay, build_current_days, load_recorded_days
 
 NO_SITE = (None, None)
@@ -69,7 +69,9 @@ def _load_sole_assigned_sites(
     """Return, by user id and work date, the id and name of the site if only one is assigned."""
     rows = (
         Assignment.objects.filter(
-            user__in=select_team_ids(supervisor), project__active=True, project__sites__active=True
+            build_team_condition("user", supervisor),
+            project__active=True,
+            project__sites__active=True,
         )
         .filter_overlapping(min(work_dates), max(work_dates))
         .values_list("user_id", "start_date", "end_date", "project__sites", "project__sites__name")
