@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import BooleanField, Exists, F, IntegerField, OuterRef, Q, QuerySet, TextField
+from django.db.models import Count, Exists, F, IntegerField, OuterRef, Q, QuerySet, TextField
 from django.db.models.expressions import RawSQL
 from django.db.models.fields.json import KeyTextTransform
 from django.db.models.functions import Cast, Coalesce
@@ -14,10 +14,12 @@ from django.db.models.functions import Cast, Coalesce
 from crewmark.accounts.models import Assignment, User
 from crewmark.accounts.reporting_chain import list_team
 from crewmark.attendance.models import DaySummary
+from crewmark.common.sql import EqualsAny
 from crewmark.companies.models import Company
 
 SEARCH_FIELDS = ["display_name", "username", "department__name", "designation__name"]
-USER_CONDITION_SQL = "attendance_daysummary.user_id = ANY(%s::uuid[])"
+# Below this, looking up the rest of the company costs more than a shorter list would save.
+LARGE_SELECTION_USER_COUNT = 2000
 
 # Day summaries annotated with `counted_minutes`: the worked minutes that the filter counts.
 ReportDays = QuerySet[Any]
@@ -52,7 +54,7 @@ def build_company_scope(company: Company) -> ReportScope:
 
 def select_report_days(scope: ReportScope, report_filter: ReportFilter) -> ReportDays:
     days = DaySummary.objects.filter(
-        _build_user_condition(_filter_users(scope.users, report_filter)),
+        _build_user_condition(scope.company, _filter_users(scope.users, report_filter)),
         Q(status__isnull=False) | Q(overtime_minutes__gt=0),
         company=scope.company,
         date__range=(report_filter.start_date, report_filter.end_date),
@@ -84,14 +86,24 @@ def _filter_users(users: QuerySet[User], report_filter: ReportFilter) -> QuerySe
     return users
 
 
-def _build_user_condition(users: QuerySet[User]) -> RawSQL:
-    """Match the days of `users`, whose ids are read first and passed as one array literal.
+def _build_user_condition(company: Company, users: QuerySet[User]) -> Q:
+    """Match the days of `users`, by excluding the rest of `company` if that is the shorter list."""
+    user_ids, user_count = _load_id_array(users)
+    if user_count >= LARGE_SELECTION_USER_COUNT:
+        other_ids, other_count = _load_id_array(company.user_set.exclude(EqualsAny("id", user_ids)))
+        if other_count < user_count:
+            return ~Q(EqualsAny("user", other_ids))
+    return Q(EqualsAny("user", user_ids))
+
+
+def _load_id_array(users: QuerySet[User]) -> tuple[RawSQL, int]:
+    """Return the ids of `users` as one array literal, and their number.
 
     Given a team's recursive subquery, PostgreSQL cannot estimate its size, and reads the whole
     company's days for a crew of ten. Given a list, Django would convert each id for every query.
     """
-    user_ids = users.aggregate(ids=Cast(ArrayAgg("id"), TextField()))["ids"]
-    return RawSQL(USER_CONDITION_SQL, [user_ids], output_field=BooleanField())
+    result = users.aggregate(ids=Cast(ArrayAgg("id"), TextField()), count=Count("*"))
+    return RawSQL("%s::uuid[]", [result["ids"] or "{}"]), result["count"]
 
 
 def _build_project_condition(project_id: UUID) -> Q:

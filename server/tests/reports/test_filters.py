@@ -4,6 +4,7 @@ import pytest
 
 from crewmark.companies.models import Department, Designation
 from crewmark.profiles.services import disable_user
+from crewmark.reports import filters
 from tests.attendance.support import create_approved_leave
 from tests.factories import ProjectFactory
 from tests.reports.support import create_pair, get_report, list_row_values, request_report
@@ -19,6 +20,19 @@ def test_report_covers_everyone_below_the_supervisor(manager, supervisor, employ
 
     assert list_names(supervisor) == [employee.display_name]
     assert set(list_names(manager)) == {supervisor.display_name, employee.display_name}
+
+
+@pytest.mark.parametrize(("member_count", "outsider_count"), [(6, 1), (1, 6)])
+def test_report_of_a_large_team_has_nobody_from_outside_it(
+    supervisor, create_member, set_clock, monkeypatch, member_count, outsider_count
+):
+    monkeypatch.setattr(filters, "LARGE_SELECTION_USER_COUNT", 1)
+    members = [create_member(f"Member {index}") for index in range(member_count)]
+    for index in range(outsider_count):
+        create_member(f"Outsider {index}", supervisor=None)
+    set_clock("09:00")
+
+    assert list_names(supervisor) == [member.display_name for member in members]
 
 
 @pytest.mark.parametrize("path", ["", "/export", "/filter-options"])

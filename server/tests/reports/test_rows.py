@@ -2,6 +2,7 @@ import pytest
 
 from crewmark.attendance.services.absences import record_absences
 from crewmark.companies.models import Department
+from crewmark.reports import filters
 from crewmark.reports.rows import ORDERINGS
 from tests.reports.support import create_pair, get_export_rows, get_report, list_row_values
 from tests.support import FRIDAY, TUESDAY, WEDNESDAY, count_queries, get_day
@@ -82,8 +83,9 @@ def test_pages_of_tied_rows_hold_each_row_once(supervisor, create_member, set_cl
 
 
 def test_report_and_exports_run_at_most_6_queries(
-    company, project, supervisor, create_member, set_clock
+    company, project, supervisor, create_member, set_clock, monkeypatch
 ):
+    monkeypatch.setattr(filters, "LARGE_SELECTION_USER_COUNT", 1)
     civil = Department.objects.create(company=company, name="Civil")
     for index in range(12):
         create_member(f"Member {index}", department=civil)

@@ -68,10 +68,7 @@ def _count_pending_requests(company: Company, report_filter: ReportFilter) -> Co
     """Count, per user id, the undecided requests that could still change the range's totals."""
     start_date, end_date = report_filter.start_date, report_filter.end_date
     is_pending = Q(company=company, status=RequestStatus.PENDING)
-    counts: Counter[UUID] = Counter()
-    for requests in [
-        LeaveRequest.objects.filter(is_pending, start__lte=end_date, end__gte=start_date),
-        AttendanceRequest.objects.filter(is_pending, date__range=(start_date, end_date)),
-    ]:
-        counts.update(requests.values_list("user_id", flat=True))
-    return counts
+    leave = LeaveRequest.objects.filter(is_pending, start__lte=end_date, end__gte=start_date)
+    others = AttendanceRequest.objects.filter(is_pending, date__range=(start_date, end_date))
+    rows = leave.values_list("user_id").union(others.values_list("user_id"), all=True)
+    return Counter(user_id for (user_id,) in rows)
