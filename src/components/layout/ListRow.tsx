@@ -61,7 +61,11 @@ export function ListRow({
           {content}
         </View>
       )}
-      {action ? <View style={isPadded && styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={isPadded ? styles.action : styles.unpaddedAction}>
+          {action}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -84,4 +88,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.surfaceRaised },
   disabled: { opacity: DISABLED_OPACITY },
   action: { paddingRight: spacing.lg },
+  unpaddedAction: { paddingLeft: spacing.md },
 }));
