@@ -3,7 +3,7 @@ import { connectApi, expect, setOnline, test } from './support';
 import { fileLeave, pickDateTime } from './support/requests';
 import { openMemberDetail } from './support/team';
 
-test('acceptance 9: leave that ends before it starts is not saved', async ({
+test('leave that ends before it starts is not saved', async ({
   company,
   clock,
   openApp,
@@ -24,7 +24,7 @@ test('acceptance 9: leave that ends before it starts is not saved', async ({
   expect((await listLeaveRequests({ client })).data.results).toEqual([]);
 });
 
-test('acceptance 10: an approval reaches the employee’s open app', async ({
+test('an approval reaches the employee’s open app', async ({
   company,
   clock,
   openApp,
