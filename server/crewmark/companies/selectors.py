@@ -5,12 +5,7 @@ from uuid import UUID
 from django.core.exceptions import ObjectDoesNotExist
 
 from crewmark.common.errors import NotFoundError, UnknownCompanyCodeError
-from crewmark.common.sql import fetch_rows
-from crewmark.companies.models import Company, Project, Site
-
-HOLIDAYS_SQL = """
-    SELECT date, name FROM companies_holiday WHERE company_id = %s AND date BETWEEN %s AND %s
-"""
+from crewmark.companies.models import Company, Holiday, Project, Site
 
 
 @dataclass(frozen=True)
@@ -53,4 +48,5 @@ def get_project_site(*, company: Company, project_id: UUID, site_id: UUID) -> Pr
 
 
 def get_holiday_names(*, company: Company, start_date: date, end_date: date) -> dict[date, str]:
-    return dict(fetch_rows(HOLIDAYS_SQL, [company.id, start_date, end_date]))
+    holidays = Holiday.objects.filter(company=company, date__range=(start_date, end_date))
+    return dict(holidays.values_list("date", "name"))

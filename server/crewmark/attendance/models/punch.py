@@ -1,5 +1,3 @@
-from functools import cached_property
-
 from django.db import models
 
 from crewmark.accounts.models import User
@@ -91,22 +89,6 @@ class Punch(CompanyRecord):
     def has_photo(self) -> bool:
         return self.photo_sha256 is not None
 
-    @cached_property
-    def actor_name(self) -> str:
-        return self.actor.display_name
-
-    @cached_property
-    def reviewed_by_name(self) -> str | None:
-        return self.reviewed_by.display_name if self.reviewed_by else None
-
-    @cached_property
-    def project_name(self) -> str:
-        return self.project.name
-
-    @cached_property
-    def site_name(self) -> str:
-        return self.site.name
-
     def build_fact(self) -> PunchFact:
         return PunchFact(
             id=self.id,
@@ -115,5 +97,5 @@ class Punch(CompanyRecord):
             work_date=self.work_date,
             outcome=self.outcome,
             confirm_missed_out=self.confirm_missed_out,
-            location=WorkLocation(self.project_id, self.project_name, self.site_id, self.site_name),
+            location=WorkLocation(self.project_id, self.project.name, self.site_id, self.site.name),
         )

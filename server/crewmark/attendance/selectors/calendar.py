@@ -15,14 +15,6 @@ from crewmark.attendance.selectors.facts import FACT_REACH
 from crewmark.companies.models import Company
 from crewmark.companies.selectors import get_holiday_names
 
-SUMMARIES_SQL = "SELECT * FROM attendance_daysummary WHERE user_id = %s AND date BETWEEN %s AND %s"
-
-ASSIGNMENTS_SQL = """
-    SELECT assignment.* FROM accounts_assignment assignment
-    JOIN companies_project project ON project.id = project_id
-    WHERE user_id = %s AND project.active
-"""
-
 
 def is_absence_unsettled(company: Company, schedule: DaySchedule) -> bool:
     """Tell whether `schedule`'s date can still gain absences, or was settled at its day end."""
@@ -48,7 +40,7 @@ class WorkCalendar:
     @cached_property
     def summaries(self) -> dict[date, DaySummary]:
         date_range = (self.start_date - FACT_REACH, self.end_date + FACT_REACH)
-        summaries = DaySummary.objects.raw(SUMMARIES_SQL, [self.user.id, *date_range])
+        summaries = DaySummary.objects.filter(user=self.user, date__range=date_range)
         return {summary.date: summary for summary in summaries}
 
     @cached_property
@@ -59,7 +51,7 @@ class WorkCalendar:
 
     @cached_property
     def assignments(self) -> list[Assignment]:
-        return list(Assignment.objects.raw(ASSIGNMENTS_SQL, [self.user.id]))
+        return list(Assignment.objects.filter(user=self.user, project__active=True))
 
     def get_schedule(self, work_date: date) -> DaySchedule:
         if work_date not in self._schedules:

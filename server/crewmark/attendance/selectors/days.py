@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from datetime import date
-from uuid import UUID
 
+from django.db.models import OuterRef, Q, Subquery
 from django.utils import timezone
 
 from crewmark.accounts.models import User
@@ -10,14 +10,7 @@ from crewmark.attendance.rules.clock import list_dates
 from crewmark.attendance.rules.day import Day, is_absence_due
 from crewmark.attendance.rules.pairs import Pair
 from crewmark.attendance.rules.work_date import get_candidate_date_range, get_current_date
-from crewmark.attendance.selectors.calendar import SUMMARIES_SQL, WorkCalendar
-
-LATEST_WORKED_DAYS_SQL = """
-    SELECT summary.* FROM unnest(%s::uuid[]) member (id), LATERAL (
-        SELECT * FROM attendance_daysummary WHERE user_id = member.id AND first_in IS NOT NULL
-        ORDER BY date DESC LIMIT 1
-    ) summary
-"""
+from crewmark.attendance.selectors.calendar import WorkCalendar
 
 
 @dataclass(frozen=True)
@@ -33,9 +26,9 @@ def list_day_summaries(*, user: User, start_date: date, end_date: date) -> list[
     return [_get_summary(calendar, work_date) for work_date in list_dates(start_date, end_date)]
 
 
-def map_latest_pairs(user_ids: list[UUID]) -> dict[UUID, Pair]:
-    summaries = DaySummary.objects.raw(LATEST_WORKED_DAYS_SQL, [user_ids])
-    return {summary.user_id: summary.day.pairs[-1] for summary in summaries}
+def select_latest_worked_day_id(user: User | OuterRef) -> Subquery:
+    worked_days = DaySummary.objects.filter(user=user, first_in__isnull=False)
+    return Subquery(worked_days.order_by("-date").values("id")[:1])
 
 
 def get_today(user: User) -> Today:
@@ -43,8 +36,8 @@ def get_today(user: User) -> Today:
     zone = user.company.zone
     date_range = get_candidate_date_range(now, zone)
     calendar = WorkCalendar(user, *date_range, now)
-    summaries = DaySummary.objects.raw(
-        f"{SUMMARIES_SQL} UNION ALL {LATEST_WORKED_DAYS_SQL}", [user.id, *date_range, [user.id]]
+    summaries = DaySummary.objects.filter(
+        Q(user=user, date__range=date_range) | Q(id=select_latest_worked_day_id(user))
     )
     calendar.summaries = {summary.date: summary for summary in summaries}
     worked_dates = [work_date for work_date, summary in calendar.summaries.items() if summary.pairs]

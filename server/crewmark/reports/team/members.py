@@ -4,14 +4,15 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Prefetch, QuerySet
+from django.db.models import OuterRef, Prefetch, QuerySet
 
 from crewmark.accounts.choices import UserStatus
 from crewmark.accounts.models import User
 from crewmark.accounts.reporting_chain import get_visible_user
 from crewmark.accounts.selectors import list_current_assignments
+from crewmark.attendance.models import DaySummary
 from crewmark.attendance.rules.pairs import Pair
-from crewmark.attendance.selectors.days import map_latest_pairs
+from crewmark.attendance.selectors.days import select_latest_worked_day_id
 from crewmark.faces.selectors import list_usable_enrolments
 
 
@@ -37,10 +38,10 @@ def get_member_profile(*, viewer: User, user_id: UUID) -> MemberProfile:
 def _load_profiles(viewer: User, users: QuerySet[User]) -> list[MemberProfile]:
     enrolments = list_usable_enrolments().filter(user__in=users)
     enrolment_times = dict(enrolments.values_list("user_id", "created_at"))
+    latest_pairs = _load_latest_pairs(users)
     users = users.select_related("department", "designation", "role__policy").prefetch_related(
         Prefetch("assignments", list_current_assignments(viewer.company))
     )
-    latest_pairs = map_latest_pairs([user.id for user in users])
     return [
         MemberProfile(
             user=user,
@@ -50,3 +51,9 @@ def _load_profiles(viewer: User, users: QuerySet[User]) -> list[MemberProfile]:
         )
         for user in users
     ]
+
+
+def _load_latest_pairs(users: QuerySet[User]) -> dict[UUID, Pair]:
+    day_ids = users.values(day_id=select_latest_worked_day_id(OuterRef("id")))
+    latest_worked_days = DaySummary.objects.filter(id__in=day_ids)
+    return {summary.user_id: summary.day.pairs[-1] for summary in latest_worked_days}
