@@ -6,6 +6,7 @@ from django.db import connection, transaction
 from crewmark.accounts.choices import UserStatus
 from crewmark.accounts.models import User
 from crewmark.attendance.services.absences import exempt_from_due_absences, record_absences
+from crewmark.attendance.services.days import recompute_leave_after
 from crewmark.backoffice.passwords import IssuedPassword, set_generated_password
 from crewmark.backoffice.supervisors import check_supervisor, transfer_direct_reports
 from crewmark.companies.choices import PunchMethod
@@ -64,9 +65,12 @@ def offboard_user(*, user: User, actor: User, successor: User | None) -> None:
 
 def enable_user(user: User) -> None:
     """Reactivate `user`, without their supervisor if that person is no longer eligible."""
+    disabled_at = user.disabled_at
     user.status = UserStatus.ACTIVE
     user.disabled_at = None
     if user.supervisor and check_supervisor(user, user.supervisor, is_cycle=False):
         user.supervisor = None
     user.save(update_fields=["status", "disabled_at", "supervisor"])
+    if disabled_at:
+        recompute_leave_after(user, disabled_at)
     exempt_from_due_absences(user)

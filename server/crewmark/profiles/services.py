@@ -11,6 +11,7 @@ from crewmark.accounts.choices import UserStatus
 from crewmark.accounts.credentials import clear_sign_in_failures, verify_credentials
 from crewmark.accounts.models import User
 from crewmark.accounts.tokens import TokenPair, issue_tokens, revoke_all_tokens
+from crewmark.attendance.services.days import recompute_leave_after
 from crewmark.common.errors import InvalidCredentialsError
 from crewmark.faces.services import delete_enrolment
 from crewmark.notifications.events import close_user_sockets
@@ -52,6 +53,7 @@ def disable_user(*, user: User, actor: User) -> None:
     user.status = UserStatus.DISABLED
     user.disabled_at = timezone.now()
     user.save(update_fields=["status", "disabled_at"])
+    recompute_leave_after(user, user.disabled_at)
     delete_enrolment(actor=actor, user=user)
     _end_sessions(user)
 

@@ -64,8 +64,10 @@ def _load_punches(user: User, date_range: tuple[date, date]) -> list[PunchFact]:
 def _load_leave(user: User, start_date: date, end_date: date) -> dict[date, LeaveFact]:
     approved_leave = LeaveRequest.objects.filter_approved(start_date, end_date).filter(user=user)
     rows = approved_leave.values_list("start", "end", "type", "half_day")
+    # Leave that falls after its user has left must not reach the payroll.
+    last_date = user.company.get_local_date(user.disabled_at) if user.disabled_at else date.max
     return {
         leave_date: LeaveFact(leave_type, is_half_day)
         for leave_start, leave_end, leave_type, is_half_day in rows
-        for leave_date in list_dates(leave_start, leave_end)
+        for leave_date in list_dates(leave_start, min(leave_end, last_date))
     }

@@ -1,15 +1,16 @@
 """Keeps stored day summaries in step with the facts and the calendar."""
 
 from dataclasses import replace
-from datetime import date
+from datetime import date, datetime
 
 from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
-from crewmark.accounts.locks import lock_all_users, lock_company
+from crewmark.accounts.locks import lock_all_users, lock_company, lock_user
 from crewmark.accounts.models import User
-from crewmark.attendance.models import DaySummary, Punch
+from crewmark.attendance.models import DaySummary, LeaveRequest, Punch
+from crewmark.attendance.rules.clock import DAY
 from crewmark.attendance.rules.day import Day
 from crewmark.attendance.rules.facts import AttendanceFacts
 from crewmark.attendance.selectors.calendar import WorkCalendar, select_schedule
@@ -36,6 +37,17 @@ def store_days(calendar: WorkCalendar, facts: AttendanceFacts) -> None:
         [DaySummary.from_day(user=calendar.user, day=day, now=calendar.now) for day in changed_days]
     )
     _update_out_punch_dates(changed_days, facts)
+
+
+@transaction.atomic
+def recompute_leave_after(user: User, disabled_at: datetime) -> None:
+    """Drop the leave days after `disabled_at` if `user` is disabled, or restore them if not."""
+    lock_user(user)
+    first_date = user.company.get_local_date(disabled_at) + DAY
+    # A recorded day that only lost its leave would become an absence.
+    user.days.filter(date__gte=first_date, leave_type__isnull=False, first_in=None).delete()
+    for leave in LeaveRequest.objects.filter_approved(first_date, date.max).filter(user=user):
+        recompute_days(user=user, start_date=leave.start, end_date=leave.end)
 
 
 def refresh_future_days(company: Company) -> None:
