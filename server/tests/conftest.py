@@ -1,4 +1,6 @@
 from datetime import time
+from time import monotonic
+from types import SimpleNamespace
 
 import pytest
 from aiosmtpd.controller import Controller
@@ -81,7 +83,9 @@ def night_worker(company, project, supervisor):
 
 
 @pytest.fixture
-async def open_socket(transactional_db):
+async def open_socket(transactional_db, monkeypatch):
+    # The channel layer orders messages by `time.time()`, so a frozen clock would shuffle them.
+    monkeypatch.setattr("channels_redis.core.time", SimpleNamespace(time=monotonic))
     sockets = []
 
     async def open_event_socket(path="/ws/events"):

@@ -5,6 +5,7 @@ from django.db import transaction
 from crewmark.attendance.services.absences import record_absences
 from crewmark.attendance.services.reminders import store_due_reminders
 from crewmark.notifications import consumers, events
+from crewmark.notifications.publisher import publish_message
 from tests.factories import UserFactory
 from tests.notifications.support import drain_events, notify_decision
 from tests.support import create_punch
@@ -117,3 +118,15 @@ async def test_job_publishes_only_when_it_stores_something(
         await sync_to_async(run_job)(company)
 
     assert [event["topics"] for event in await drain_events(socket, employee)] == [[expected_topic]]
+
+
+async def test_events_arrive_in_order_of_publication(subscribe_user, employee):
+    socket = await subscribe_user(employee)
+    expected_events = [{"type": "numbered", "index": index} for index in range(20)]
+
+    for event in expected_events:
+        publish_message(
+            events.get_user_group(employee.id), {"type": "forward.event", "event": event}
+        )
+
+    assert await drain_events(socket, employee) == expected_events
