@@ -103,6 +103,9 @@ export function CrewCorrectionForm({
       query={query}
       items={crew}
       isGrouped
+      emptyState={
+        <Banner tone="success" message={t('approvals.crew.emptyTitle')} />
+      }
       getItemKey={({ userId }) => userId}
       renderItem={missedOut => (
         <CrewMemberRow
