@@ -73,13 +73,7 @@ def _store_review(punch: Punch, actor: User, decision: str, comment: str | None)
         subject=punch.user,
         action=AuditAction.PUNCH_REVIEWED,
         entity_id=punch.id,
-        details={
-            "type": punch.type,
-            "at": punch.at,
-            "site_name": punch.site.name,
-            "outcome": punch.outcome,
-            "comment": comment,
-        },
+        details={**punch.build_audit_details(), "comment": comment},
     )
 
 

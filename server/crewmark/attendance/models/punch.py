@@ -89,6 +89,14 @@ class Punch(CompanyRecord):
     def has_photo(self) -> bool:
         return self.photo_sha256 is not None
 
+    def build_audit_details(self) -> dict[str, object]:
+        return {
+            "type": self.type,
+            "at": self.at,
+            "site_name": self.site.name,
+            "outcome": self.outcome,
+        }
+
     def build_fact(self) -> PunchFact:
         return PunchFact(
             id=self.id,

@@ -150,13 +150,7 @@ def _audit_proxy_punch(punch: Punch) -> None:
         subject=punch.user,
         action=AuditAction.PROXY_PUNCH,
         entity_id=punch.id,
-        details={
-            "type": punch.type,
-            "at": punch.at,
-            "site_name": punch.site.name,
-            "outcome": punch.outcome,
-            "reason": punch.reason,
-        },
+        details={**punch.build_audit_details(), "reason": punch.reason},
     )
 
 
